@@ -1,0 +1,49 @@
+import { comparer, reaction } from "mobx";
+
+import type { NetworkMonitor } from "@/models/dependencies";
+
+import type { AppStores } from "./app-stores";
+
+const CLOCK_INTERVAL_MS = 30_000;
+
+/** Runs at launch, on return to the foreground and when the connection changes. */
+export function resumeBackgroundWork({
+  clock,
+  refresh,
+  savedDeals,
+  savedImages,
+  network,
+}: AppStores): void {
+  clock.updateTime();
+  if (network.isOffline) return;
+  void refresh.refreshStaleSources();
+  void savedImages.copyMissingImages(savedDeals.all);
+}
+
+/** Starts everything that runs without a user action, and returns a function that stops it. */
+export function startBackgroundWork(stores: AppStores, networkMonitor: NetworkMonitor): () => void {
+  const { clock, network, sources, deals, refresh, savedImages, imagePrefetcher } = stores;
+  // Feeds have the connection to themselves while they download.
+  const canPrefetch = (): boolean =>
+    !network.isOffline &&
+    !network.isWaitingForWifi &&
+    !sources.all.some(({ id }) => refresh.isFetching(id));
+
+  // A copy that cannot be deleted only costs disk space.
+  void Promise.allSettled([savedImages.deleteUnsavedImages()]);
+
+  const clockTimer = setInterval(() => clock.updateTime(), CLOCK_INTERVAL_MS);
+  const disposers = [
+    () => clearInterval(clockTimer),
+    networkMonitor.subscribe((connectionType) => network.setConnectionType(connectionType)),
+    reaction(
+      () => [network.isOffline, network.isWaitingForWifi],
+      () => resumeBackgroundWork(stores),
+      { fireImmediately: true, equals: comparer.shallow },
+    ),
+    imagePrefetcher.observeDeals(() =>
+      canPrefetch() ? deals.getNewestDeals(sources.enabledIds.inSearch) : [],
+    ),
+  ];
+  return () => disposers.forEach((dispose) => dispose());
+}
