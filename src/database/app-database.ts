@@ -6,6 +6,11 @@ import { migrateSchema } from "./migrations";
 
 type Task<Result> = (connection: SqlConnection) => Promise<Result>;
 
+interface TaskOptions {
+  /** Lets the tasks that a user is waiting for run first. */
+  isBackground?: boolean;
+}
+
 /**
  * Serialises access to one connection. Overlapping expo-sqlite transactions roll each other back,
  * and a read between their statements would see uncommitted rows.
@@ -16,25 +21,28 @@ export class AppDatabase {
   private constructor(private readonly connection: SqlConnection) {}
 
   static async open(connection: SqlConnection): Promise<AppDatabase> {
-    await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;");
+    await connection.execAsync(
+      "PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA temp_store = MEMORY;",
+    );
     await migrateSchema(connection);
     return new AppDatabase(connection);
   }
 
-  /** Runs `task` after all earlier tasks, outside a transaction. */
-  runTask<Result>(task: Task<Result>): Promise<Result> {
-    return this.queue.add(() => task(this.connection), { throwOnTimeout: true });
+  /** Runs `task` alone, outside a transaction. */
+  runTask<Result>(task: Task<Result>, { isBackground }: TaskOptions = {}): Promise<Result> {
+    const priority = isBackground ? 0 : 1;
+    return this.queue.add(() => task(this.connection), { priority, throwOnTimeout: true });
   }
 
-  /** Runs `task` after all earlier tasks, and rolls back its writes when it rejects. */
-  runTransaction<Result>(task: Task<Result>): Promise<Result> {
+  /** Runs `task` alone, and rolls back its writes when it rejects. */
+  runTransaction<Result>(task: Task<Result>, options?: TaskOptions): Promise<Result> {
     return this.runTask(async (connection) => {
       let result!: Result;
       await connection.withTransactionAsync(async () => {
         result = await task(connection);
       });
       return result;
-    });
+    }, options);
   }
 
   /** Returns free pages to the file system. */

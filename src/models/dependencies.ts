@@ -62,6 +62,8 @@ export interface SystemActions {
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
   playHaptic(): void;
+  /** Sets the appearance of the keyboard and other system surfaces. */
+  setColorScheme(colorScheme: ColorScheme): void;
 }
 
 export interface WebPageProps {

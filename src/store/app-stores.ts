@@ -52,11 +52,11 @@ export interface AppStores {
 
 /** Opens storage and builds the stores from it. Makes no network request. */
 export async function createAppStores(dependencies: StoreDependencies): Promise<AppStores> {
-  const { feedClient, imageStorage, settingsStorage } = dependencies;
+  const { feedClient, imageStorage, settingsStorage, networkMonitor } = dependencies;
   const [database, storedSettings, connectionType] = await Promise.all([
     dependencies.openConnection().then(AppDatabase.open),
     readSettings(settingsStorage, dependencies.systemColorScheme),
-    dependencies.networkMonitor.getConnectionType(),
+    networkMonitor.getConnectionType(),
   ]);
   const records = await database.runTransaction(async (connection) => {
     const sources = await syncSources(connection, dependencies.sources);
@@ -71,7 +71,7 @@ export async function createAppStores(dependencies: StoreDependencies): Promise<
 
   const services = { database, feedClient, imageStorage, requestQueue: new RequestQueue() };
   const settings = new SettingsStore(settingsStorage, storedSettings);
-  const network = new NetworkStore(settings, connectionType);
+  const network = new NetworkStore(networkMonitor, settings, connectionType);
   const sources = new SourceStore(database, records.sources);
   const deals = new DealStore(database, records.deals);
   const states = new DealStateStore(database, records.states);
@@ -94,6 +94,6 @@ export async function createAppStores(dependencies: StoreDependencies): Promise<
     refresh,
     filters: new DealFilterStore(settings, deals, states, refresh),
   };
-  const context = { ...services, ...stores };
-  return { ...stores, cache: new CacheStore(context), lists: createDealLists(context) };
+  const cache = new CacheStore({ ...services, ...stores });
+  return { ...stores, cache, lists: createDealLists({ ...services, ...stores, cache }) };
 }

@@ -20,7 +20,7 @@ async function launchApp(connectionType: ConnectionType, wifiOnlyPrefetch = fals
   const { networkMonitor, imageStorage } = app.dependencies;
   await app.settings.changeSettings({ wifiOnlyPrefetch });
   app.network.setConnectionType(connectionType);
-  stopBackgroundWork = startBackgroundWork(app.stores, networkMonitor);
+  stopBackgroundWork = startBackgroundWork(app.stores);
   await flushPromises();
 
   async function changeConnection(nextType: ConnectionType) {

@@ -1,7 +1,5 @@
 import { comparer, reaction } from "mobx";
 
-import type { NetworkMonitor } from "@/models/dependencies";
-
 import type { AppStores } from "./app-stores";
 
 const CLOCK_INTERVAL_MS = 30_000;
@@ -21,7 +19,7 @@ export function resumeBackgroundWork({
 }
 
 /** Starts everything that runs without a user action, and returns a function that stops it. */
-export function startBackgroundWork(stores: AppStores, networkMonitor: NetworkMonitor): () => void {
+export function startBackgroundWork(stores: AppStores): () => void {
   const { clock, network, sources, deals, refresh, savedImages, imagePrefetcher } = stores;
   // Feeds have the connection to themselves while they download.
   const canPrefetch = (): boolean =>
@@ -35,7 +33,7 @@ export function startBackgroundWork(stores: AppStores, networkMonitor: NetworkMo
   const clockTimer = setInterval(() => clock.updateTime(), CLOCK_INTERVAL_MS);
   const disposers = [
     () => clearInterval(clockTimer),
-    networkMonitor.subscribe((connectionType) => network.setConnectionType(connectionType)),
+    network.observeConnection(),
     reaction(
       () => [network.isOffline, network.isWaitingForWifi],
       () => resumeBackgroundWork(stores),

@@ -1,5 +1,6 @@
 import type { Deal } from "@/models/deal";
 
+import type { CacheStore } from "./cache-store";
 import type { DealFilterStore } from "./deal-filter-store";
 import { DealListStore } from "./deal-list-store";
 import { DealSearchStore } from "./deal-search-store";
@@ -18,6 +19,7 @@ interface DealListsContext extends SearchContext {
   refresh: RefreshStore;
   filters: DealFilterStore;
   savedDeals: SavedDealStore;
+  cache: CacheStore;
 }
 
 /** Defines what each tab lists, and what its search bar covers. */
@@ -30,7 +32,8 @@ export function createDealLists(context: DealListsContext): DealLists {
     featured: new DealListStore(context, {
       kind: "featured",
       toggle: "inFeatured",
-      getDeals: () => filters.applyFilters(deals.getNewestDeals(sources.enabledIds.inFeatured)),
+      getDeals: () => deals.getNewestDeals(sources.enabledIds.inFeatured),
+      filters,
       search: new DealSearchStore(context, {
         getDeals: () => deals.all,
         getSources: () => sources.all,

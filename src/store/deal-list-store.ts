@@ -1,14 +1,17 @@
 import groupBy from "lodash/groupBy";
 import { makeAutoObservable, reaction } from "mobx";
 
-import { listGroups } from "@/domain/deal/list-groups";
+import { holdGroupOrder, listGroups, type HeldGroups } from "@/domain/deal/list-groups";
 import type { Deal, DealGroup } from "@/models/deal";
 import type { FetchErrorReason } from "@/models/fetch-error";
 import type { Source, SourceToggle } from "@/models/source";
 
+import type { CacheStore } from "./cache-store";
+import type { DealFilterStore } from "./deal-filter-store";
 import type { DealSearchStore } from "./deal-search-store";
 import type { DealListKind } from "./deal-selection-store";
 import type { DealStore } from "./deal-store";
+import type { NetworkStore } from "./network-store";
 import type { RefreshStore } from "./refresh-store";
 import type { SourceStore } from "./source-store";
 
@@ -18,6 +21,7 @@ export interface DealListConfig {
   toggle: SourceToggle | null;
   /** Returns the deals to list while not searching, in order. */
   getDeals(): Deal[];
+  filters?: DealFilterStore;
   search: DealSearchStore;
 }
 
@@ -33,6 +37,8 @@ interface DealListContext {
   sources: SourceStore;
   deals: DealStore;
   refresh: RefreshStore;
+  network: NetworkStore;
+  cache: CacheStore;
 }
 
 /** The rows and source chips of one tab, while browsing or searching. */
@@ -44,6 +50,7 @@ export class DealListStore {
   selectedSourceId: string | null = null;
   /** The group last opened from this list. It stays available after eviction or a new search. */
   openedGroup: DealGroup | null = null;
+  private heldGroups: DealGroup[] | null = null;
 
   constructor(
     private readonly context: DealListContext,
@@ -57,10 +64,25 @@ export class DealListStore {
       () => this.scopeKey,
       () => this.selectSource(null),
     );
+    reaction(
+      () => this.criteriaKey,
+      () => this.releaseOrder(),
+    );
+  }
+
+  /** Changes when the user asks for different rows, as opposed to new rows arriving. */
+  get criteriaKey(): string {
+    const { scopeKey, selectedSourceId, config, context } = this;
+    return JSON.stringify([
+      scopeKey,
+      selectedSourceId,
+      config.filters?.values,
+      context.cache.clearCount,
+    ]);
   }
 
   /** Changes when the query or the list's sources change. */
-  get scopeKey(): string {
+  private get scopeKey(): string {
     const sourceIds = this.toggle && this.context.sources.enabledIds[this.toggle];
     return JSON.stringify([this.search.session?.query, sourceIds]);
   }
@@ -79,6 +101,23 @@ export class DealListStore {
     const { selectedSourceId } = this;
     if (selectedSourceId === null) return this.allGroups;
     return this.groupDeals(this.dealsBySourceId[selectedSourceId] ?? []);
+  }
+
+  /** What is displayed: `groups`, less the arrivals since holdOrder. */
+  get rows(): HeldGroups {
+    const { heldGroups, groups } = this;
+    const isCurrent = heldGroups === null || heldGroups === groups;
+    return isCurrent ? { groups, pendingGroupCount: 0 } : holdGroupOrder(heldGroups, groups);
+  }
+
+  get isEmpty(): boolean {
+    return this.groups.length === 0;
+  }
+
+  get isWaitingForWifi(): boolean {
+    const isIdlePool =
+      this.toggle === "inSearch" && !this.search.session && this.pendingSourceCount === 0;
+    return isIdlePool && this.context.network.isWaitingForWifi;
   }
 
   /** While searching, only the sources that have results, are pending or have failed. */
@@ -119,7 +158,9 @@ export class DealListStore {
   }
 
   private get deals(): Deal[] {
-    return this.search.session?.results ?? this.config.getDeals();
+    if (this.search.session) return this.search.session.results;
+    const deals = this.config.getDeals();
+    return this.config.filters?.applyFilters(deals) ?? deals;
   }
 
   private get dealsBySourceId(): Record<string, Deal[]> {
@@ -137,6 +178,15 @@ export class DealListStore {
 
   setOpenedGroup(group: DealGroup): void {
     this.openedGroup = group;
+  }
+
+  /** Freezes the current rows. A list that is not fetched changes only by the user's own actions. */
+  holdOrder(): void {
+    if (this.toggle) this.heldGroups = this.groups;
+  }
+
+  releaseOrder(): void {
+    this.heldGroups = null;
   }
 
   /** Pull to refresh: repeats the search, or fetches the list's sources. */

@@ -29,6 +29,13 @@ export class DealSearchStore {
     return this.query.length > 0 && this.query.length < MIN_QUERY_LENGTH;
   }
 
+  /** Number of sources whose cached deals or searchUrl a search covers. */
+  get searchedSourceCount(): number {
+    return this.scope
+      .getSources()
+      .filter(({ inFeatured, inSearch, searchUrl }) => inFeatured || inSearch || searchUrl).length;
+  }
+
   private get query(): string {
     return collapseWhitespace(this.text);
   }
@@ -58,7 +65,12 @@ export class DealSearchStore {
     }
   }
 
-  cancelSearch(): void {
+  /** Runs a search that is still waiting for the debounce. */
+  flushSearch(): void {
+    this.debouncedSearch.flush();
+  }
+
+  private cancelSearch(): void {
     this.debouncedSearch.cancel();
     this.latestSession?.cancelSearch();
   }

@@ -1,11 +1,12 @@
 import { makeAutoObservable } from "mobx";
 
-import type { ConnectionType } from "@/models/dependencies";
+import type { ConnectionType, NetworkMonitor } from "@/models/dependencies";
 
 import type { SettingsStore } from "./settings-store";
 
 export class NetworkStore {
   constructor(
+    private readonly monitor: NetworkMonitor,
     private readonly settings: SettingsStore,
     private connectionType: ConnectionType,
   ) {
@@ -19,6 +20,16 @@ export class NetworkStore {
   /** Whether automatic pool refresh and image prefetch are held back. */
   get isWaitingForWifi(): boolean {
     return this.settings.wifiOnlyPrefetch && this.connectionType === "cellular";
+  }
+
+  /** Follows the monitor until the returned function is called. */
+  observeConnection(): () => void {
+    return this.monitor.subscribe((connectionType) => this.setConnectionType(connectionType));
+  }
+
+  /** Reads the current state, in case a change was not reported while the app was suspended. */
+  async checkConnection(): Promise<void> {
+    this.setConnectionType(await this.monitor.getConnectionType());
   }
 
   setConnectionType(connectionType: ConnectionType): void {

@@ -72,21 +72,24 @@ export class SourceFetcher {
     status: SourceFetchStatus,
   ): Promise<void> {
     const { database, deals, sources, selection } = this.context;
-    if (!sources.isInUse(sourceId)) return;
-
-    const { writtenDeals, evictedIds } = await database
-      .runTransaction(async (connection) => {
-        await updateSourceStatus(connection, sourceId, status);
-        return {
-          writtenDeals: await upsertDeals(connection, parsedDeals),
-          evictedIds: await evictOldestDeals(connection, selection.dealIds),
-        };
-      })
+    const changes = await database
+      .runTransaction(
+        async (connection) => {
+          if (!sources.isInUse(sourceId)) return null;
+          await updateSourceStatus(connection, sourceId, status);
+          return {
+            writtenDeals: await upsertDeals(connection, parsedDeals),
+            evictedIds: await evictOldestDeals(connection, selection.dealIds),
+          };
+        },
+        { isBackground: true },
+      )
       .catch((cause: unknown) => {
         throw new FetchError("storage", `Commit failed: sourceId=${sourceId}`, { cause });
       });
+    if (!changes) return;
     runInAction(() => {
-      deals.applyChanges(writtenDeals, evictedIds);
+      deals.applyChanges(changes.writtenDeals, changes.evictedIds);
       sources.applyChanges(sourceId, status);
     });
   }
