@@ -1,17 +1,16 @@
-import { once } from "node:events";
-import { createServer, type RequestListener, type Server } from "node:http";
-import type { AddressInfo } from "node:net";
+import type { RequestListener } from "node:http";
 
-const servers: Server[] = [];
+import { listenOnLoopback, type LoopbackServer } from "../dev/listen-on-loopback";
+
+const servers: LoopbackServer[] = [];
 
 afterEach(() => {
-  for (const server of servers.splice(0)) server.close().closeAllConnections();
+  for (const server of servers.splice(0)) server.close();
 });
 
 /** Starts a server that closes after the current test, and returns its origin. */
 export async function startLoopbackServer(listener: RequestListener): Promise<string> {
-  const server = createServer(listener).listen(0, "127.0.0.1");
+  const server = await listenOnLoopback(listener);
   servers.push(server);
-  await once(server, "listening");
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  return server.origin;
 }

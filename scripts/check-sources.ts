@@ -1,0 +1,49 @@
+// Usage: npm run check:sources [-- --sample-origin <origin of the sample server>]
+import { parseArgs } from "node:util";
+
+import { httpFeedClient } from "@/api/feed-client";
+import { BUILT_IN_SOURCES } from "@/data/sources";
+import { parseDeals } from "@/domain/deal/parse-deals";
+import { getErrorReason } from "@/models/fetch-error";
+import { RequestQueue } from "@/store/request-queue";
+
+import { runCommand } from "./run-command";
+import { createSampleSources } from "../dev/sample-feeds/sample-sources";
+
+interface CheckResult {
+  id: string;
+  status: string;
+  durationMs: number;
+  count: number;
+}
+
+async function runCheck(id: string, fetchRecords: () => Promise<unknown[]>): Promise<CheckResult> {
+  const startedAt = Date.now();
+  const { status, count } = await fetchRecords().then(
+    (records) => ({ status: "ok", count: records.length }),
+    (error: unknown) => ({ status: getErrorReason(error), count: 0 }),
+  );
+  return { id, status, durationMs: Date.now() - startedAt, count };
+}
+
+runCommand(async () => {
+  const sampleOrigin = parseArgs({ options: { "sample-origin": { type: "string" } } }).values[
+    "sample-origin"
+  ];
+  const sources = sampleOrigin ? createSampleSources(sampleOrigin) : BUILT_IN_SOURCES;
+  const queue = new RequestQueue();
+
+  const results = await Promise.all(
+    sources.map((source) =>
+      queue.addRequest("inSearch", () =>
+        runCheck(source.id, async () =>
+          parseDeals(await httpFeedClient.fetchFeed(source), source, Date.now()),
+        ),
+      ),
+    ),
+  );
+
+  console.table(results);
+  const failedIds = results.filter(({ status }) => status !== "ok").map(({ id }) => id);
+  if (failedIds.length > 0) throw new Error(`Checks failed: ids=${failedIds.join()}`);
+});
