@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useBottomPadding } from "./use-layout";
+
+interface BottomBarProps {
+  children: ReactNode;
+}
+
+/** A row of buttons fixed to the bottom of the window. */
+export function BottomBar({ children }: BottomBarProps): ReactNode {
+  const paddingBottom = useBottomPadding();
+  return (
+    <View className="border-t border-border bg-background" style={{ paddingBottom }}>
+      <View className="w-full max-w-160 flex-row gap-2 self-center px-3 pt-2.5">{children}</View>
+    </View>
+  );
+}

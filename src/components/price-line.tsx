@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { formatDiscount, formatPriceCents } from "@/lib/format-number";
+import type { Currency } from "@/models/deal";
+import type { DeviceLocale } from "@/models/dependencies";
+
+import { AppText } from "./app-text";
+
+/** A row has space for the list price only when both prices are this short together. */
+const MAX_ROW_PRICE_LENGTH = 16;
+
+interface PriceLineProps {
+  price: { priceCents: number | null; listPriceCents?: number | null; currency: Currency | null };
+  locale: DeviceLocale;
+  isLarge?: boolean;
+  isMuted?: boolean;
+}
+
+/** The price, with the struck-through list price and the discount when there is a list price. */
+export function PriceLine({
+  price,
+  locale,
+  isLarge = false,
+  isMuted = false,
+}: PriceLineProps): ReactNode {
+  const { priceCents, listPriceCents = null, currency } = price;
+  if (priceCents === null || currency === null) return null;
+
+  const priceText = formatPriceCents(priceCents, currency, locale);
+  const listPriceText = listPriceCents ? formatPriceCents(listPriceCents, currency, locale) : "";
+  const fitsListPrice = isLarge || priceText.length + listPriceText.length <= MAX_ROW_PRICE_LENGTH;
+  const priceTone = priceCents === 0 ? "success" : "default";
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5">
+      <AppText variant={isLarge ? "display" : "price"} tone={isMuted ? "muted" : priceTone}>
+        {priceText}
+      </AppText>
+      {listPriceCents !== null && fitsListPrice && (
+        <AppText
+          variant={isLarge ? "body" : "caption"}
+          tone="muted"
+          aria-label={`Was ${listPriceText}`}
+          className="line-through"
+        >
+          {listPriceText}
+        </AppText>
+      )}
+      {listPriceCents !== null && priceCents > 0 && (
+        <View className="rounded-md bg-success/12 px-1.5 py-0.5">
+          <AppText variant="badge" tone="success">
+            {formatDiscount(priceCents, listPriceCents)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
