@@ -1,0 +1,9 @@
+import { router } from "expo-router";
+
+import type { AppStores } from "@/store/app-stores";
+
+/** Opens Featured, whose search bar covers every source, and searches for `query`. */
+export function searchAllSources({ lists }: AppStores, query: string): void {
+  void lists.featured.search.submitSearch(query);
+  router.navigate("/");
+}

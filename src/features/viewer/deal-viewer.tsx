@@ -1,0 +1,99 @@
+import { observer } from "mobx-react-lite";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { ActionButton } from "@/components/action-button";
+import { BottomBar } from "@/components/bottom-bar";
+import { HeaderIconButton } from "@/components/header-buttons";
+import { NavigateBackButton } from "@/components/screen-headers";
+import { SegmentedControl } from "@/components/segmented-control";
+import { reportFailure } from "@/components/toast-host";
+import { useDealActions } from "@/features/deal-list/use-deal-actions";
+import type { DealGroup } from "@/models/deal";
+import { useAppDependencies, useAppStores } from "@/store/app-context";
+
+import { DealPreview } from "./deal-preview";
+import { FullView } from "./full-view";
+import { useOpenLink } from "./use-open-link";
+import { useViewedGroup } from "./use-viewed-group";
+
+type ViewerMode = "preview" | "fullView";
+
+const MODE_OPTIONS: { value: ViewerMode; label: string }[] = [
+  { value: "preview", label: "Preview" },
+  { value: "fullView", label: "Full view" },
+];
+
+interface DealViewerProps {
+  /** Read once; give the viewer a new key to open another group. */
+  openedGroup: DealGroup;
+  /** Whether the viewer is the second pane of a list rather than a screen. */
+  isPane?: boolean;
+}
+
+export const DealViewer = observer(function DealViewer({
+  openedGroup,
+  isPane = false,
+}: DealViewerProps): ReactNode {
+  const { states, network } = useAppStores();
+  const { systemActions } = useAppDependencies();
+  const { toggleSaved } = useDealActions();
+  const openLink = useOpenLink();
+  const [group, showDeal] = useViewedGroup(openedGroup);
+  const deal = group.primary;
+  const [mode, setMode] = useState<ViewerMode>(
+    deal.supportsPreview || network.isOffline ? "preview" : "fullView",
+  );
+  const isSaved = states.getDisplayState(group) === "saved";
+
+  function shareDeal(): void {
+    reportFailure(
+      systemActions.shareText(`${deal.title}\n${deal.url}`),
+      "Couldn’t share this deal.",
+    );
+  }
+
+  const buttons = (
+    <>
+      <ActionButton
+        variant="secondary"
+        icon={isSaved ? "bookmark" : "bookmark-outline"}
+        iconTone={isSaved ? "saved" : undefined}
+        label={isSaved ? "Unsave" : "Save"}
+        onPress={() => toggleSaved(group)}
+        className="w-[38%]"
+      />
+      <ActionButton
+        label="Open in browser"
+        trailingIcon="open-outline"
+        onPress={() => openLink(deal.url)}
+        className="flex-1"
+      />
+    </>
+  );
+
+  return (
+    <View testID="deal-viewer" className="flex-1">
+      <View className="min-h-13 w-full max-w-170 flex-row items-center justify-between self-center px-3">
+        {isPane ? <View className="w-9" /> : <NavigateBackButton />}
+        <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
+        <HeaderIconButton icon="share-outline" label="Share" onPress={shareDeal} />
+      </View>
+      {mode === "preview" ? (
+        <DealPreview
+          key={deal.id}
+          group={group}
+          onShowDeal={showDeal}
+          onShowFullView={() => setMode("fullView")}
+        />
+      ) : (
+        <FullView deal={deal} onShowPreview={() => setMode("preview")} />
+      )}
+      {isPane ? (
+        <View className="w-full max-w-170 flex-row gap-2 self-center px-3 py-2">{buttons}</View>
+      ) : (
+        <BottomBar>{buttons}</BottomBar>
+      )}
+    </View>
+  );
+});
