@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const path = require("node:path");
+
+const { withThemes } = require("../metro-themes");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders.push(path.join(__dirname, "../src"));
+// expo-sqlite runs as WebAssembly in the browser.
+config.resolver.assetExts.push("wasm");
+
+module.exports = withThemes(config);

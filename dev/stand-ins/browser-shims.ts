@@ -1,0 +1,22 @@
+import { TextInput } from "react-native";
+
+const NATIVE_LIKE_CSS = `
+  /* A covered screen keeps its layout on a phone. With display: none, FlashList would measure
+     every row as 0 high and render them all. */
+  [style*="display: none"]:has([data-testid="deal-list"]) {
+    display: flex !important;
+    visibility: hidden;
+  }
+  * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
+`;
+
+/** Makes react-native-web behave like a phone where the app's libraries depend on it. */
+export function installBrowserShims(): void {
+  // A text field in a sheet calls this on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+  // An unlayered !important rule would lose to Tailwind's reset, which is in the "base" layer.
+  const style = document.createElement("style");
+  style.textContent = `@layer base { ${NATIVE_LIKE_CSS} }`;
+  document.head.append(style);
+}
