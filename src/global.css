@@ -13,6 +13,7 @@
   --font-semibold: "InstrumentSans_600SemiBold";
   --font-bold: "InstrumentSans_700Bold";
   --color-image-tile: #f1f1f3;
+  --color-scan-frame: #55d493;
 }
 
 @theme inline {

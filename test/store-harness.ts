@@ -3,16 +3,11 @@ import type { SourceDefinition } from "@/models/source";
 import { createAppStores } from "@/store/app-stores";
 import type { DealListStore } from "@/store/deal-list-store";
 
-import type { ItemFields } from "./builders";
-import { createStoreDependencies } from "./store-dependencies";
-
-export type ItemsByKey = Record<string, (string | ItemFields)[]>;
+import { createStoreDependencies, type ItemsByKey } from "./store-dependencies";
 
 /** Creates stores whose feed client serves `itemsByKey`, without fetching. */
 export async function createTestStores(itemsByKey: ItemsByKey = {}, sources?: SourceDefinition[]) {
-  const dependencies = createStoreDependencies(sources);
-  for (const [key, items] of Object.entries(itemsByKey))
-    dependencies.feedClient.setItems(key, items);
+  const dependencies = createStoreDependencies(itemsByKey, sources);
   const stores = await createAppStores(dependencies);
   return { ...stores, stores, dependencies, feedClient: dependencies.feedClient };
 }

@@ -1,19 +1,28 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useThemeColor } from "heroui-native/hooks";
 import { cn } from "heroui-native/utils";
-import { useState, type ReactNode } from "react";
+import {
+  useState,
+  type ComponentPropsWithRef,
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { Pressable, TextInput, View, type TextInputProps } from "react-native";
 import { withUniwind } from "uniwind";
 
 import { AppText } from "./app-text";
 import { Icon, type GlyphName } from "./icon";
 
-const SheetTextInput = withUniwind(BottomSheetTextInput);
+const SheetTextInput = withUniwind(BottomSheetTextInput) as ComponentType<
+  ComponentPropsWithRef<typeof TextInput>
+>;
 
 interface InputFieldProps extends Pick<
   TextInputProps,
   "onSubmitEditing" | "returnKeyType" | "inputMode" | "autoFocus"
 > {
+  ref?: Ref<TextInput>;
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;

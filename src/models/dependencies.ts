@@ -1,5 +1,8 @@
 import type { ComponentType } from "react";
 
+import type { LocationProvider, StoreFinder, StoreMapProps } from "./geo";
+import type { ProductLookup } from "./product";
+import type { Scanner } from "./scanner";
 import type { ColorScheme } from "./settings";
 import type { SourceDefinition } from "./source";
 
@@ -79,6 +82,8 @@ export interface WebPageProps {
 export interface AppDependencies {
   sources: SourceDefinition[];
   feedClient: FeedClient;
+  productLookup: ProductLookup;
+  storeFinder: StoreFinder;
   openConnection(): Promise<SqlConnection>;
   settingsStorage: KeyValueStorage;
   networkMonitor: NetworkMonitor;
@@ -86,5 +91,9 @@ export interface AppDependencies {
   systemActions: SystemActions;
   locale: DeviceLocale;
   systemColorScheme: ColorScheme;
+  locationProvider: LocationProvider;
+  scanner: Scanner;
   WebPage: ComponentType<WebPageProps>;
+  /** Without it, Nearby plots the stores by bearing and distance. */
+  StoreMap?: ComponentType<StoreMapProps>;
 }

@@ -1,3 +1,7 @@
+import type { ReactNode } from "react";
+
+export const MAX_STORE_DISTANCE_M = 100_000;
+
 export interface Coordinates {
   lat: number;
   lng: number;
@@ -18,7 +22,7 @@ export interface StoreFinder {
   /** Returns the matching stores, nearest first. */
   nearby(query: string, lat: number, lng: number): StoreResult[];
   /** Returns the cities or postcodes that match `text`, most populous first. */
-  findLocalities(text: string): Promise<Locality[]>;
+  findLocalities(text: string): Locality[];
 }
 
 export type PositionResult =
@@ -35,4 +39,6 @@ export interface StoreMapProps {
   stores: StoreResult[];
   selectedIndex: number;
   onSelect: (index: number) => void;
+  renderMarker: (index: number) => ReactNode;
+  originMarker: ReactNode;
 }

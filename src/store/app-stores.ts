@@ -18,6 +18,7 @@ import { RefreshStore } from "./refresh-store";
 import { RequestQueue } from "./request-queue";
 import { SavedDealStore } from "./saved-deal-store";
 import { SavedImageStore } from "./saved-image-store";
+import { ScanStore } from "./scan-store";
 import { SettingsStore } from "./settings-store";
 import { SourceFetcher } from "./source-fetcher";
 import { SourceStore } from "./source-store";
@@ -26,6 +27,7 @@ export type StoreDependencies = Pick<
   AppDependencies,
   | "sources"
   | "feedClient"
+  | "productLookup"
   | "openConnection"
   | "settingsStorage"
   | "networkMonitor"
@@ -46,6 +48,7 @@ export interface AppStores {
   imagePrefetcher: ImagePrefetcher;
   refresh: RefreshStore;
   filters: DealFilterStore;
+  scan: ScanStore;
   cache: CacheStore;
   lists: DealLists;
 }
@@ -93,6 +96,7 @@ export async function createAppStores(dependencies: StoreDependencies): Promise<
     imagePrefetcher: new ImagePrefetcher(imageStorage),
     refresh,
     filters: new DealFilterStore(settings, deals, states, refresh),
+    scan: new ScanStore(dependencies.productLookup, network),
   };
   const cache = new CacheStore({ ...services, ...stores });
   return { ...stores, cache, lists: createDealLists({ ...services, ...stores, cache }) };

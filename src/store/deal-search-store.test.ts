@@ -1,5 +1,6 @@
 import { buildSource, DAY_MS } from "@test/builders";
-import { createLoadedStores, flushPromises, getTitles, type ItemsByKey } from "@test/store-harness";
+import type { ItemsByKey } from "@test/store-dependencies";
+import { createLoadedStores, flushPromises, getTitles } from "@test/store-harness";
 
 const SOURCES = [
   buildSource("alpha"),

@@ -14,7 +14,7 @@ import type { AppStores } from "@/store/app-stores";
 import type { DealListStore, SourceProgress } from "@/store/deal-list-store";
 import type { SearchSession } from "@/store/search-session";
 
-import { searchAllSources } from "./search-all-sources";
+import { checkPrices, searchAllSources } from "./query-navigation";
 
 const SKELETON_ROW_COUNT = 10;
 
@@ -48,6 +48,7 @@ function describeEmptySearch(
     icon: "search-outline",
     title: `No deals for “${session.query}”`,
     description: `${scope} Try fewer words, or check what it sells for.`,
+    action: { label: "Check prices", onPress: () => checkPrices(stores, session.query) },
   };
 }
 

@@ -13,6 +13,7 @@ const TABS: { name: string; label: string; icon: GlyphName; activeIcon: GlyphNam
   { name: "index", label: "Featured", icon: "flame-outline", activeIcon: "flame" },
   { name: "search", label: "Search", icon: "search-outline", activeIcon: "search" },
   { name: "saved", label: "Saved", icon: "bookmark-outline", activeIcon: "bookmark" },
+  { name: "scan", label: "Scan", icon: "barcode-outline", activeIcon: "barcode" },
   { name: "settings", label: "Settings", icon: "settings-outline", activeIcon: "settings" },
 ];
 

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
 
+import { useOnForeground } from "@/lib/use-foreground";
 import { useAppStores } from "@/store/app-context";
 import { resumeBackgroundWork, startBackgroundWork } from "@/store/background-work";
 
@@ -8,12 +8,8 @@ import { resumeBackgroundWork, startBackgroundWork } from "@/store/background-wo
 export function useBackgroundWork(): void {
   const stores = useAppStores();
   useEffect(() => startBackgroundWork(stores), [stores]);
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", async (state) => {
-      if (state !== "active") return;
-      await stores.network.checkConnection();
-      resumeBackgroundWork(stores);
-    });
-    return () => subscription.remove();
-  }, [stores]);
+  useOnForeground(async () => {
+    await stores.network.checkConnection();
+    resumeBackgroundWork(stores);
+  });
 }

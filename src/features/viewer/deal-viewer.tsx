@@ -14,7 +14,7 @@ import { useAppDependencies, useAppStores } from "@/store/app-context";
 
 import { DealPreview } from "./deal-preview";
 import { FullView } from "./full-view";
-import { useOpenLink } from "./use-open-link";
+import { useSystemLinks } from "./use-system-links";
 import { useViewedGroup } from "./use-viewed-group";
 
 type ViewerMode = "preview" | "fullView";
@@ -38,7 +38,7 @@ export const DealViewer = observer(function DealViewer({
   const { states, network } = useAppStores();
   const { systemActions } = useAppDependencies();
   const { toggleSaved } = useDealActions();
-  const openLink = useOpenLink();
+  const { openBrowser } = useSystemLinks();
   const [group, showDeal] = useViewedGroup(openedGroup);
   const deal = group.primary;
   const [mode, setMode] = useState<ViewerMode>(
@@ -66,7 +66,7 @@ export const DealViewer = observer(function DealViewer({
       <ActionButton
         label="Open in browser"
         trailingIcon="open-outline"
-        onPress={() => openLink(deal.url)}
+        onPress={() => openBrowser(deal.url)}
         className="flex-1"
       />
     </>

@@ -6,11 +6,11 @@ import { AppText } from "@/components/app-text";
 import { parsePreview } from "@/domain/preview/parse-preview";
 import type { Deal } from "@/models/deal";
 
-import { useOpenLink } from "./use-open-link";
+import { useSystemLinks } from "./use-system-links";
 
 /** The stored preview as native text. The summary is displayed until previewHtml is loaded. */
 export function PreviewText({ deal }: { deal: Deal }): ReactNode {
-  const openLink = useOpenLink();
+  const { openBrowser } = useSystemLinks();
   const blocks = useMemo(
     () => parsePreview(deal.previewHtml ?? "", deal.url),
     [deal.previewHtml, deal.url],
@@ -30,7 +30,7 @@ export function PreviewText({ deal }: { deal: Deal }): ReactNode {
           <Text
             key={spanIndex}
             role={url ? "link" : undefined}
-            onPress={url ? () => openLink(url) : undefined}
+            onPress={url ? () => openBrowser(url) : undefined}
             className={cn(isBold && "font-semibold", url && "text-accent underline")}
           >
             {text}

@@ -1,0 +1,145 @@
+import { observer } from "mobx-react-lite";
+import { useRef, type ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View, type TextInput } from "react-native";
+
+import { BottomFade } from "@/components/bottom-fade";
+import { InputField } from "@/components/input-field";
+import { PreferenceGroup, PreferenceRow } from "@/components/preference-group";
+import { ScreenFrame } from "@/components/screen-frame";
+import { TabHeader } from "@/components/screen-headers";
+import type { ScanInput } from "@/domain/barcode/interpret-input";
+import { getDisplayHost } from "@/domain/url/http-url";
+import { searchAllSources } from "@/features/deal-list/query-navigation";
+import { useSystemLinks } from "@/features/viewer/use-system-links";
+import type { ScannedCode } from "@/models/scanner";
+import { useAppDependencies, useAppStores } from "@/store/app-context";
+
+import { CameraPanel } from "./camera-panel";
+import { LookupResults } from "./lookup-results";
+import { ScanNotice } from "./scan-notice";
+
+/** The header, field and tab bar, plus one product card. */
+const MIN_HEIGHT_BESIDE_CAMERA = 400;
+
+interface InputNoticeProps {
+  input: ScanInput;
+  onTypeName: () => void;
+}
+
+function InputNotice({ input, onTypeName }: InputNoticeProps): ReactNode {
+  const stores = useAppStores();
+  const { openUrl } = useSystemLinks();
+
+  switch (input.kind) {
+    case "product":
+      return null;
+    case "invalidCode":
+      return (
+        <ScanNotice
+          isError
+          icon="barcode-outline"
+          title="Couldn't read code, try again"
+          description="Hold steady, or check the digits."
+          action={{ label: "Search by name", variant: "secondary", onPress: onTypeName }}
+        />
+      );
+    case "link":
+      return (
+        <ScanNotice
+          icon="link-outline"
+          title={getDisplayHost(input.url)}
+          description={input.url}
+          action={{
+            label: "Open",
+            trailingIcon: "open-outline",
+            onPress: () => openUrl(input.url),
+          }}
+        />
+      );
+    case "text":
+      return (
+        <ScanNotice
+          icon="qr-code-outline"
+          title="QR code text"
+          description={input.text}
+          action={{
+            label: "Search deals for this",
+            onPress: () => searchAllSources(stores, input.text),
+          }}
+        />
+      );
+  }
+}
+
+export const ScanScreen = observer(function ScanScreen(): ReactNode {
+  const { scan } = useAppStores();
+  const { systemActions } = useAppDependencies();
+  const { height } = useWindowDimensions();
+  const inputRef = useRef<TextInput>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { input } = scan;
+
+  function submitCode(code: ScannedCode): void {
+    systemActions.playHaptic();
+    void scan.submitCode(code);
+  }
+
+  function startTypingName(): void {
+    scan.setText("");
+    inputRef.current?.focus();
+  }
+
+  /** On a short screen the result would otherwise appear below the fold. */
+  function revealResult(resultTop: number): void {
+    scrollViewRef.current?.scrollTo({
+      y: Math.max(resultTop + MIN_HEIGHT_BESIDE_CAMERA - height, 0),
+    });
+  }
+
+  return (
+    <ScreenFrame>
+      <TabHeader title="Scan" />
+      <InputField
+        ref={inputRef}
+        icon="search"
+        placeholder="Type a product name or code"
+        returnKeyType="search"
+        value={scan.text}
+        onChangeText={scan.setText}
+        onSubmitEditing={() => void scan.submitText()}
+        className="mx-3 mb-2"
+      />
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-4 px-3 pb-6"
+      >
+        <CameraPanel onScan={submitCode} />
+        {input ? (
+          <View
+            className="gap-4"
+            onLayout={({ nativeEvent }) => revealResult(nativeEvent.layout.y)}
+          >
+            <InputNotice input={input} onTypeName={startTypingName} />
+            {input.query && <LookupResults query={input.query} onTypeName={startTypingName} />}
+          </View>
+        ) : (
+          <PreferenceGroup>
+            <PreferenceRow
+              icon="barcode-outline"
+              title="Barcodes"
+              description="Compare the shelf price with prices online"
+            />
+            <PreferenceRow
+              icon="qr-code-outline"
+              title="QR codes"
+              description="See where a code leads before you open it"
+            />
+          </PreferenceGroup>
+        )}
+      </ScrollView>
+      <BottomFade />
+    </ScreenFrame>
+  );
+});
