@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 
 import { httpFeedClient } from "@/api/feed-client";
+import { bundledStoreFinder } from "@/api/store-finder";
 import { AppRoot } from "@/app-root";
 import type { AppDependencies } from "@/models/dependencies";
 import { getDeviceLocale, getSystemColorScheme } from "@/native/device-settings";
@@ -14,6 +15,9 @@ import { createSampleSources } from "./sample-feeds/sample-sources";
 import { hasScenario, SAMPLE_ORIGIN } from "./scenario";
 import { browserImageStorage } from "./stand-ins/browser-image-storage";
 import { installBrowserShims } from "./stand-ins/browser-shims";
+import { sampleLocationProvider } from "./stand-ins/sample-location-provider";
+import { sampleProductLookup } from "./stand-ins/sample-product-lookup";
+import { sampleScanner } from "./stand-ins/sample-scanner";
 import { SampleWebPage } from "./stand-ins/sample-web-page";
 import { browserSystemActions, SystemSheet } from "./stand-ins/system-sheet";
 
@@ -22,15 +26,21 @@ installBrowserShims();
 const dependencies: AppDependencies = {
   sources: createSampleSources(SAMPLE_ORIGIN),
   feedClient: httpFeedClient,
+  productLookup: sampleProductLookup,
+  storeFinder: bundledStoreFinder,
   openConnection: hasScenario("database", "failing")
     ? () => Promise.reject(new Error("Scenario: database=failing"))
     : openSqliteConnection,
   settingsStorage: AsyncStorage,
-  networkMonitor: deviceNetworkMonitor,
+  networkMonitor: hasScenario("network", "cellular")
+    ? { ...deviceNetworkMonitor, getConnectionType: async () => "cellular" }
+    : deviceNetworkMonitor,
   imageStorage: browserImageStorage,
   systemActions: browserSystemActions,
   locale: getDeviceLocale(),
   systemColorScheme: getSystemColorScheme(),
+  locationProvider: sampleLocationProvider,
+  scanner: sampleScanner,
   WebPage: SampleWebPage,
 };
 

@@ -1,7 +1,9 @@
-// Usage: npm run check:sources [-- --sample-origin <origin of the sample server>]
+// Usage: npm run check:sources -- [--barcode <code>] [--sample-origin <origin>]
 import { parseArgs } from "node:util";
 
 import { httpFeedClient } from "@/api/feed-client";
+import { createProductLookup } from "@/api/product-lookup";
+import { PRODUCT_SEARCH_URL } from "@/data/marketplaces";
 import { BUILT_IN_SOURCES } from "@/data/sources";
 import { parseDeals } from "@/domain/deal/parse-deals";
 import { getErrorReason } from "@/models/fetch-error";
@@ -9,6 +11,9 @@ import { RequestQueue } from "@/store/request-queue";
 
 import { runCommand } from "./run-command";
 import { createSampleSources } from "../dev/sample-feeds/sample-sources";
+
+/** Any valid code exercises the request; pass one of a listed product to check coverage too. */
+const DEFAULT_BARCODE = "0012345678905";
 
 interface CheckResult {
   id: string;
@@ -27,9 +32,15 @@ async function runCheck(id: string, fetchRecords: () => Promise<unknown[]>): Pro
 }
 
 runCommand(async () => {
-  const sampleOrigin = parseArgs({ options: { "sample-origin": { type: "string" } } }).values[
-    "sample-origin"
-  ];
+  const { barcode, "sample-origin": sampleOrigin } = parseArgs({
+    options: {
+      barcode: { type: "string", default: DEFAULT_BARCODE },
+      "sample-origin": { type: "string" },
+    },
+  }).values;
+  const productLookup = createProductLookup(
+    sampleOrigin ? `${sampleOrigin}/products?q={query}` : PRODUCT_SEARCH_URL,
+  );
   const sources = sampleOrigin ? createSampleSources(sampleOrigin) : BUILT_IN_SOURCES;
   const queue = new RequestQueue();
 
@@ -41,6 +52,11 @@ runCommand(async () => {
         ),
       ),
     ),
+  );
+
+  results.push(
+    await runCheck("lookup-by-text", () => productLookup.byText("keyboard")),
+    await runCheck("lookup-by-code", () => productLookup.byCode(barcode)),
   );
 
   console.table(results);

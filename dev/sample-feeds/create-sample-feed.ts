@@ -21,7 +21,7 @@ const ENTRY_COUNTS_BY_PUBLISHER: Record<string, number> = {
 };
 
 /** The newest deal for tests and benchmarks, which need the same deals on every run. */
-export const FIXED_DEAL_NUMBER = 1_000_000;
+export const FIXED_DEAL_NUMBER = 1_016_199;
 
 export interface SampleFeedOptions {
   /** Origin of the image URLs. */

@@ -1,8 +1,10 @@
 import { BUILT_IN_SOURCES } from "@/data/sources";
 import { icons } from "@iconify-json/fluent-emoji";
+import escape from "lodash/escape";
 import type { RequestListener, ServerResponse } from "node:http";
 
 import { createSampleFeed, type SampleFeedOptions } from "./create-sample-feed";
+import { SAMPLE_PRODUCTS } from "./sample-products";
 
 export const FAILING_SOURCE_ID = "clarkdeals";
 
@@ -43,7 +45,17 @@ function serveFeed(
   );
 }
 
-/** Serves /feeds/<source id>, /feeds/<source id>?q=<query> and /images/<emoji>.svg. */
+function renderProductFeed(query: string): string {
+  const items = SAMPLE_PRODUCTS.filter(({ name }) =>
+    name.toLowerCase().includes(query.toLowerCase()),
+  ).map(
+    ({ name, listPrice }, index) =>
+      `<item><title>$${listPrice}.00 - ${escape(name)}</title><link>https://shop.example/p/${index}</link></item>`,
+  );
+  return `<rss version="2.0"><channel>${items.join("")}</channel></rss>`;
+}
+
+/** Serves /feeds/<source id>[?q=<query>], /products?q=<query> and /images/<emoji>.svg. */
 export function createSampleListener(options: SampleServerOptions = {}): RequestListener {
   return (request, response) => {
     const url = new URL(request.url ?? "/", `http://${request.headers.host}`);
@@ -54,6 +66,8 @@ export function createSampleListener(options: SampleServerOptions = {}): Request
 
     if (request.method === "OPTIONS") response.writeHead(204).end();
     else if (directory === "feeds") serveFeed(name, url, response, options);
+    else if (directory === "products")
+      response.end(renderProductFeed(url.searchParams.get("q") ?? ""));
     else serveImage(name, response);
   };
 }

@@ -21,9 +21,7 @@ export class AppDatabase {
   private constructor(private readonly connection: SqlConnection) {}
 
   static async open(connection: SqlConnection): Promise<AppDatabase> {
-    await connection.execAsync(
-      "PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA temp_store = MEMORY;",
-    );
+    await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;");
     await migrateSchema(connection);
     return new AppDatabase(connection);
   }

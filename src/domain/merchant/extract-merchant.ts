@@ -18,10 +18,15 @@ function isNamedAsSeller({ previousWord, nextWords, isAmbiguous }: MerchantMenti
 }
 
 /** Returns the known merchant that the texts name as the seller, or else the first retailer. */
-export function findMentionedMerchant(...texts: string[]): string | undefined {
+function findMentionedMerchant(...texts: string[]): string | undefined {
   const mentions = texts.flatMap(findMerchantMentions);
   return (mentions.find(isNamedAsSeller) ?? mentions.find(({ isAmbiguous }) => !isAmbiguous))
     ?.merchant;
+}
+
+/** Returns the known merchant that `text` is or contains, in any case: "Paul's No Frills". */
+export function resolveMerchant(text: string): string | undefined {
+  return findKnownMerchant(text) ?? findMentionedMerchant(text.toUpperCase());
 }
 
 function findStatedMerchant(entry: ParsedEntry, dialect: PublisherDialect): string | undefined {
@@ -41,12 +46,7 @@ function findOpeningSeller(summary: string): string | undefined {
 /** Returns the seller in its standard spelling, or null when the entry names none. */
 export function extractMerchant(entry: ParsedEntry, dialect: PublisherDialect): string | null {
   const statedName = findStatedMerchant(entry, dialect);
-  if (statedName) {
-    // A stated name can contain a known one, in any case: "Paul's No Frills", "Tools.woot!".
-    return (
-      findKnownMerchant(statedName) ?? findMentionedMerchant(statedName.toUpperCase()) ?? statedName
-    );
-  }
+  if (statedName) return resolveMerchant(statedName) ?? statedName;
   return (
     findMentionedMerchant(entry.title, entry.summary) ?? findOpeningSeller(entry.summary) ?? null
   );

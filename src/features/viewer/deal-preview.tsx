@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { observer } from "mobx-react-lite";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
@@ -73,6 +74,19 @@ export const DealPreview = observer(function DealPreview({
           }
         />
       )}
+
+      <PreferenceGroup>
+        <PreferenceRow
+          icon="location-outline"
+          title="Find nearby stores"
+          onPress={() =>
+            router.navigate({
+              pathname: "/nearby",
+              params: { query: deal.merchant ?? deal.shortTitle },
+            })
+          }
+        />
+      </PreferenceGroup>
 
       {otherDeals.length > 0 && (
         <PreferenceGroup label="Also posted on">
