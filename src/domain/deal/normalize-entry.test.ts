@@ -20,6 +20,14 @@ it.each([
   expect(buildDeal("Kettle", { publishedAt }).publishedAt).toBe(FETCHED_AT);
 });
 
+it.each([
+  ["It is $30, down from $45.", 4500],
+  ["The larger model is $50, down from $75.", null],
+  ["It is $30, or $55 with the stand.", null],
+])("reads the list price of a $30 deal in the summary %j as %s", (summary, expectedCents) => {
+  expect(buildDeal("Kettle $30", { summary }).listPriceCents).toBe(expectedCents);
+});
+
 it("keeps the URL exactly as published", () => {
   const url = "http://www.example.com/p/?utm_source=rss#top";
   expect(buildDeal("Kettle", { url }).url).toBe(url);

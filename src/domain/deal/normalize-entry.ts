@@ -1,7 +1,11 @@
 import { getPublisherDialect } from "@/data/publisher-dialects";
 import type { ParsedEntry } from "@/domain/feed/read-entry";
 import { extractMerchant } from "@/domain/merchant/extract-merchant";
-import { extractPrice, type ExtractedPrice } from "@/domain/price/extract-price";
+import {
+  extractPrice,
+  findListPriceCents,
+  type ExtractedPrice,
+} from "@/domain/price/extract-price";
 import { canonicalizeUrl } from "@/domain/url/canonicalize-url";
 import type { Currency, Deal } from "@/models/deal";
 import type { PublisherDialect } from "@/models/publisher";
@@ -51,7 +55,8 @@ export function normalizeEntry(
     summary: entry.summary,
     imageUrl: entry.imageUrl,
     priceCents: price && refinePriceCents(price.priceCents, entry.priceText),
-    listPriceCents: price && price.listPriceCents,
+    listPriceCents:
+      price && (price.listPriceCents ?? findListPriceCents(entry.summary, price.priceCents)),
     currency: price && (price.amount?.currency ?? CURRENCIES_BY_REGION[source.region]),
     merchant,
     publishedAt: Math.min(entry.publishedAt ?? fetchedAt, fetchedAt),

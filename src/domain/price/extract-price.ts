@@ -30,6 +30,15 @@ function isFreeItem(title: string): boolean {
   );
 }
 
+/** Returns the list price that `text` states right after the price: "for $30, down from $45". */
+export function findListPriceCents(text: string, priceCents: number): number | null {
+  const amounts = findAmounts(text);
+  const priceIndex = amounts.findIndex(({ cents }) => cents === priceCents);
+  const nextAmount = priceIndex === -1 ? undefined : amounts[priceIndex + 1];
+  if (!nextAmount || nextAmount.cents <= priceCents) return null;
+  return classifyAmount(nextAmount, text) === "listPrice" ? nextAmount.cents : null;
+}
+
 /** Returns what the shopper pays, or null when `title` states no single price. */
 export function extractPrice(title: string): ExtractedPrice | null {
   const amounts = findAmounts(title);
