@@ -5,5 +5,5 @@ module.exports = {
   slug: "salewire-dev",
   version,
   platforms: ["web"],
-  web: { bundler: "metro", output: "single" },
+  web: { bundler: "metro", output: "single", favicon: require.resolve("../assets/icon.png") },
 };
