@@ -7,6 +7,8 @@ const NATIVE_LIKE_CSS = `
     display: flex !important;
     visibility: hidden;
   }
+  /* A phone's window cannot scroll to the toast that waits below it. */
+  #root { overflow: clip; }
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
 `;
 
