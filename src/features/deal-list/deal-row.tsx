@@ -27,7 +27,7 @@ function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
   const fillClassName = isSelected ? "bg-accent" : "border border-muted";
   return (
     <View
-      className={`absolute right-2.5 top-2.5 size-[22px] items-center justify-center rounded-md ${fillClassName}`}
+      className={`absolute right-2.5 top-2 size-[22px] items-center justify-center rounded-md ${fillClassName}`}
     >
       {isSelected && <Icon name="checkmark" size={16} tone="onAccent" />}
     </View>
@@ -93,7 +93,7 @@ export const DealRow = observer(function DealRow({
           role="button"
           aria-label={saveLabel}
           onPress={() => toggleSaved(group)}
-          className="absolute right-0 top-0 size-11 items-center justify-center active:opacity-50"
+          className="absolute right-0 top-0 size-11 items-center justify-center pb-1 active:opacity-50"
         >
           <Icon
             name={isSaved ? "bookmark" : "bookmark-outline"}

@@ -78,6 +78,8 @@ export const SourceChips = observer(function SourceChips({
   return (
     <View>
       <ScrollView
+        // A new query has other chips, so the row starts from the left again.
+        key={list.search.session?.query}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

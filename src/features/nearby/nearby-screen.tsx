@@ -78,7 +78,7 @@ const NearbyResults = observer(function NearbyResults({
         <StateMessage
           icon="storefront-outline"
           title="No stores on our list"
-          description={`Our list is a sample and has no match within ${formatMeters(MAX_STORE_DISTANCE_M, locale)}. Maps may know of one.`}
+          description={`Nothing matches within ${formatMeters(MAX_STORE_DISTANCE_M, locale)}. Our list is only a sample, so Maps may know of one.`}
           action={findMoreAction}
           secondaryAction={query === "" ? undefined : showAllStores}
         />

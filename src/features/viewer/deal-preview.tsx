@@ -45,7 +45,7 @@ export const DealPreview = observer(function DealPreview({
     >
       <ProductImage
         uri={savedImages.getImageUri(deal)}
-        fallback={null}
+        fallback={<View />}
         className="h-56 rounded-xl p-3 light:bg-surface"
       />
 

@@ -21,7 +21,7 @@ export function PreviewText({ deal }: { deal: Deal }): ReactNode {
   return blocks.map(({ marker, spans }, blockIndex) => (
     <View key={blockIndex} className={cn("flex-row", marker && "-mt-1")}>
       {marker && (
-        <AppText tone="muted" className="min-w-5 px-1">
+        <AppText tone="muted" className="min-w-5 px-1 font-bold">
           {marker}
         </AppText>
       )}
