@@ -7,6 +7,7 @@ import type { ProductLookup, ProductResult } from "@/models/product";
 
 import { fetchText } from "./fetch-text";
 
+const MAX_RESULT_COUNT = 20;
 /** "$1,449.99 - Product name" */
 const PRICE_PREFIX = /^\$[\d,.]+ - /;
 
@@ -27,8 +28,8 @@ function createProduct({ title, imageUrl, url }: ParsedEntry, code: string | nul
 export function createProductLookup(searchUrl: string, timeoutMs?: number): ProductLookup {
   async function searchProducts(query: string, code: string | null): Promise<ProductResult[]> {
     const url = expandUrlTemplate(searchUrl, query);
-    const [firstEntries = []] = parseFeed(await fetchText(url, { timeoutMs }), url);
-    return firstEntries.map((entry) => createProduct(entry, code));
+    const entries = [...parseFeed(await fetchText(url, { timeoutMs }), url)].flat();
+    return entries.slice(0, MAX_RESULT_COUNT).map((entry) => createProduct(entry, code));
   }
 
   return {

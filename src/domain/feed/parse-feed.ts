@@ -1,5 +1,3 @@
-import chunk from "lodash/chunk";
-
 import { resolveHttpUrl } from "@/domain/url/http-url";
 import type { PublisherDialect } from "@/models/publisher";
 
@@ -13,7 +11,18 @@ import {
   type XmlElement,
 } from "./xml-element";
 
-const ENTRIES_PER_BATCH = 30;
+const ENTRIES_PER_BATCH = 25;
+
+function* iterateBatches(entryXmls: Iterable<string>): Generator<string[]> {
+  let batch: string[] = [];
+  for (const entryXml of entryXmls) {
+    batch.push(entryXml);
+    if (batch.length < ENTRIES_PER_BATCH) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}
 
 /** Relative URLs resolve against the root's xml:base, the channel's link, or feedUrl. */
 function readBaseUrl(headerXml: string, feedUrl: string): string {
@@ -40,7 +49,7 @@ export function* parseFeed(
 ): Generator<ParsedEntry[]> {
   const { headerXml, entryXmls } = splitFeed(body);
   const context = { feedUrl, dialect, baseUrl: readBaseUrl(headerXml, feedUrl) };
-  for (const batch of chunk(entryXmls, ENTRIES_PER_BATCH)) {
+  for (const batch of iterateBatches(entryXmls)) {
     yield parseEntryElements(batch).flatMap((element) => readEntry(element, context) ?? []);
   }
 }

@@ -9,8 +9,6 @@ import { normalizeText } from "@/domain/text/normalize-text";
 
 const MAX_NAME_WORDS = 3;
 const NAME_AFFIXES = /^(the|www) |( (com|ca|us|canada|store|online))+$| and\b/g;
-const WORD = /[\w'’&]+/g;
-const POSSESSIVE = /['’]s$/;
 
 /** Spellings of one name have one key: "The Home Depot", "homedepot.ca" and "Home Depot Canada". */
 export function getMerchantKey(name: string): string {
@@ -45,32 +43,44 @@ export interface MerchantMention {
   nextWords: string;
 }
 
-function lookUpWords(words: string[]): string | undefined {
-  const phrase = words.join("").toLowerCase();
-  const lookUp = (key: string): string | undefined => MERCHANTS_BY_KEY.get(key.replace(/\W/g, ""));
-  return lookUp(phrase) ?? lookUp(phrase.replace(POSSESSIVE, ""));
+/** Returns the merchant with the longest name that starts at `start`, and the index after it. */
+function matchNameAt(
+  lowerCaseWords: string[],
+  start: number,
+): { merchant: string; end: number } | null {
+  let key = "";
+  let match = null;
+  for (
+    let index = start;
+    index < Math.min(start + MAX_NAME_WORDS, lowerCaseWords.length);
+    index++
+  ) {
+    key += lowerCaseWords[index];
+    // The second form is a possessive: "Amazon’s".
+    const merchant =
+      MERCHANTS_BY_KEY.get(key) ?? (key.endsWith("s") && MERCHANTS_BY_KEY.get(key.slice(0, -1)));
+    if (merchant) match = { merchant, end: index + 1 };
+  }
+  return match;
 }
 
 /** Returns the known merchants that `text` names with a capital letter or as a domain, in order. */
 export function findMerchantMentions(text: string): MerchantMention[] {
-  const words: string[] = text.match(WORD) ?? [];
-  return words.flatMap((word, index) => {
-    const isDomain = words[index + 1] === "com" || words[index + 1] === "ca";
-    if (word === word.toLowerCase() && !isDomain) return [];
+  const words: string[] = text.replace(/['’]/g, "").match(/\w+/g) ?? [];
+  const lowerCaseWords = words.map((word) => word.toLowerCase());
+  const mentions: MerchantMention[] = [];
 
-    for (let end = index + MAX_NAME_WORDS; end > index; end--) {
-      const merchant = lookUpWords(words.slice(index, end));
-      if (!merchant) continue;
-      return {
-        merchant,
-        isAmbiguous: AMBIGUOUS_MERCHANTS.includes(merchant),
-        previousWord: words[index - 1]?.toLowerCase() ?? "",
-        nextWords: words
-          .slice(end, end + 3)
-          .join(" ")
-          .toLowerCase(),
-      };
-    }
-    return [];
+  words.forEach((word, index) => {
+    const isDomain = words[index + 1] === "com" || words[index + 1] === "ca";
+    const match =
+      (word !== lowerCaseWords[index] || isDomain) && matchNameAt(lowerCaseWords, index);
+    if (!match) return;
+    mentions.push({
+      merchant: match.merchant,
+      isAmbiguous: AMBIGUOUS_MERCHANTS.includes(match.merchant),
+      previousWord: lowerCaseWords[index - 1] ?? "",
+      nextWords: lowerCaseWords.slice(match.end, match.end + 3).join(" "),
+    });
   });
+  return mentions;
 }
