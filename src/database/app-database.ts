@@ -21,7 +21,10 @@ export class AppDatabase {
   private constructor(private readonly connection: SqlConnection) {}
 
   static async open(connection: SqlConnection): Promise<AppDatabase> {
-    await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;");
+    // auto_vacuum takes effect only before the file's first write.
+    await connection.execAsync(
+      "PRAGMA auto_vacuum = INCREMENTAL; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;",
+    );
     await migrateSchema(connection);
     return new AppDatabase(connection);
   }
@@ -43,10 +46,10 @@ export class AppDatabase {
     }, options);
   }
 
-  /** Returns free pages to the file system. */
+  /** Returns free pages to the file system. Unlike VACUUM, it does not copy the saved deals. */
   compactFile(): Promise<void> {
     return this.runTask((connection) =>
-      connection.execAsync("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);"),
+      connection.execAsync("PRAGMA incremental_vacuum; PRAGMA wal_checkpoint(TRUNCATE);"),
     );
   }
 }

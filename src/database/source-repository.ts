@@ -56,12 +56,12 @@ export async function updateSourceOrder(
 
 export async function updateSourceStatus(
   connection: SqlConnection,
-  sourceId: string,
+  sourceIds: string[],
   status: Partial<SourceFetchStatus>,
 ): Promise<void> {
   const assignments = Object.keys(status).map((column) => `${column} = ?`);
-  await connection.runAsync(`UPDATE sources SET ${assignments.join()} WHERE id = ?`, [
-    ...Object.values(status),
-    sourceId,
-  ]);
+  await connection.runAsync(
+    `UPDATE sources SET ${assignments.join()} WHERE id IN (SELECT value FROM json_each(?))`,
+    [...Object.values(status), JSON.stringify(sourceIds)],
+  );
 }

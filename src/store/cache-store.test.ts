@@ -1,3 +1,4 @@
+import { buildNumberedTitles } from "@test/builders";
 import { createLoadedStores, flushPromises, getGroup, getTitles } from "@test/store-harness";
 
 import { createAppStores } from "./app-stores";
@@ -30,6 +31,16 @@ it("reduces the measured size to zero", async () => {
   );
   await cache.clearCache();
   expect(await cache.measureSizeBytes()).toBe(0);
+});
+
+it("returns the freed pages to the file system", async () => {
+  const { cache, dependencies } = await createLoadedStores({
+    alpha: buildNumberedTitles("Deal", 500),
+  });
+  await cache.clearCache();
+  expect(await dependencies.connection.getAllAsync("PRAGMA freelist_count", [])).toEqual([
+    { freelist_count: 0 },
+  ]);
 });
 
 it("resets the fetch times", async () => {

@@ -45,7 +45,7 @@ export class CacheStore {
 
     // Without resetting the fetch times, the lists would stay empty for REFRESH_INTERVAL_MS.
     const deletedIds = await database.runTransaction(async (connection) => {
-      for (const id of sourceIds) await updateSourceStatus(connection, id, NEVER_FETCHED);
+      await updateSourceStatus(connection, sourceIds, NEVER_FETCHED);
       return deleteUnsavedDeals(connection);
     });
     runInAction(() => {

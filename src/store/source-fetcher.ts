@@ -76,7 +76,7 @@ export class SourceFetcher {
       .runTransaction(
         async (connection) => {
           if (!sources.isInUse(sourceId)) return null;
-          await updateSourceStatus(connection, sourceId, status);
+          await updateSourceStatus(connection, [sourceId], status);
           return {
             writtenDeals: await upsertDeals(connection, parsedDeals),
             evictedIds: await evictOldestDeals(connection, selection.dealIds),
@@ -111,7 +111,7 @@ export class SourceFetcher {
     };
     // The error is displayed even when the database is what failed.
     await Promise.allSettled([
-      database.runTask((connection) => updateSourceStatus(connection, sourceId, status)),
+      database.runTask((connection) => updateSourceStatus(connection, [sourceId], status)),
     ]);
     sources.applyChanges(sourceId, status);
   }

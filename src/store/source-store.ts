@@ -62,7 +62,7 @@ export class SourceStore {
     try {
       await this.database.runTransaction(async (connection) => {
         await updateSourceToggle(connection, sourceId, toggle, isEnabled);
-        if (isUnused) await updateSourceStatus(connection, sourceId, NEVER_FETCHED);
+        if (isUnused) await updateSourceStatus(connection, [sourceId], NEVER_FETCHED);
       });
     } catch (error) {
       this.applyChanges(sourceId, { [toggle]: !isEnabled });
