@@ -1,8 +1,7 @@
 import { defineConfig } from "@playwright/test";
 
-import { THEME_NAMES } from "@/models/settings";
-
 import baseConfig, { webServer } from "./playwright.config";
+import { THEME_NAMES } from "./src/models/settings";
 
 const DEVICES = [
   ...THEME_NAMES.map((theme) => ({ theme, width: 390, height: 844 })),

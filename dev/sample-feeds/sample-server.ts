@@ -10,7 +10,7 @@ export const FAILING_SOURCE_ID = "clarkdeals";
 
 const LATENCIES_MS = [300, 1500, 600, 900, 1200, 450, 1800, 750];
 
-export type SampleServerOptions = Pick<SampleFeedOptions, "newestDealNumber" | "entryCount"> & {
+type SampleServerOptions = Pick<SampleFeedOptions, "newestDealNumber" | "entryCount"> & {
   hasLatency?: boolean;
 };
 

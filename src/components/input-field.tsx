@@ -75,7 +75,7 @@ export function InputField({
         cursorColor={accentColor}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}
-        className="-my-[3px] min-h-11 min-w-0 flex-1 p-0 font-normal text-[15px] text-foreground outline-none"
+        className="-my-[3px] min-h-11 min-w-0 flex-1 p-0 font-normal text-[15px] text-foreground"
         {...inputProps}
       />
       {hint && (

@@ -1,7 +1,7 @@
 import groupBy from "lodash/groupBy";
 import { makeAutoObservable, reaction } from "mobx";
 
-import { holdGroupOrder, listGroups, type HeldGroups } from "@/domain/deal/list-groups";
+import { holdGroupOrder, selectGroups, type HeldGroups } from "@/domain/deal/select-groups";
 import type { Deal, DealGroup } from "@/models/deal";
 import type { FetchErrorReason } from "@/models/fetch-error";
 import type { Source, SourceToggle } from "@/models/source";
@@ -15,7 +15,7 @@ import type { NetworkStore } from "./network-store";
 import type { RefreshStore } from "./refresh-store";
 import type { SourceStore } from "./source-store";
 
-export interface DealListConfig {
+interface DealListConfig {
   kind: DealListKind;
   /** Selects the list's sources. Null for a list that is not fetched. */
   toggle: SourceToggle | null;
@@ -197,6 +197,6 @@ export class DealListStore {
 
   private groupDeals(deals: Deal[]): DealGroup[] {
     const { membersByDealId } = this.search.session ?? this.context.deals;
-    return listGroups(deals, membersByDealId, this.context.sources.sortOrdersById);
+    return selectGroups(deals, membersByDealId, this.context.sources.sortOrdersById);
   }
 }

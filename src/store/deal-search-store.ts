@@ -7,7 +7,7 @@ import { collapseWhitespace } from "@/domain/text/normalize-text";
 import { SearchSession, type SearchContext, type SearchScope } from "./search-session";
 import type { SettingsStore } from "./settings-store";
 
-export const SEARCH_DEBOUNCE_MS = 300;
+const SEARCH_DEBOUNCE_MS = 300;
 
 /** One search bar: its text, and the session whose results are displayed. */
 export class DealSearchStore {

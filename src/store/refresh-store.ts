@@ -7,7 +7,7 @@ import type { NetworkStore } from "./network-store";
 import type { SourceFetcher } from "./source-fetcher";
 import type { SourceStore } from "./source-store";
 
-export const REFRESH_INTERVAL_MS = 15 * 60 * 1000;
+const REFRESH_INTERVAL_MS = 15 * 60 * 1000;
 
 function isStale({ lastAttemptedAt }: Source): boolean {
   // The absolute value covers a device clock that was set back.

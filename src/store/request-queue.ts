@@ -4,7 +4,7 @@ export const MAX_CONCURRENT_FETCHES = 6;
 
 const PRIORITIES = { typedSearch: 2, inFeatured: 1, inSearch: 0 };
 
-export type RequestKind = keyof typeof PRIORITIES;
+type RequestKind = keyof typeof PRIORITIES;
 
 /** Limits the feed requests of the whole app. Requests of one kind start in insertion order. */
 export class RequestQueue {

@@ -9,7 +9,7 @@ import type { DealStateStore } from "./deal-state-store";
 import type { DealStore } from "./deal-store";
 import type { SavedImageStore } from "./saved-image-store";
 
-export interface SavedRecord {
+interface SavedRecord {
   deal: Deal;
   savedAt: number;
 }

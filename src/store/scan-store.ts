@@ -12,7 +12,7 @@ import type { ScannedCode } from "@/models/scanner";
 
 import type { NetworkStore } from "./network-store";
 
-export type LookupOutcome =
+type LookupOutcome =
   | { status: "pending" }
   | { status: "offline" }
   | { status: "failed"; reason: FetchErrorReason }

@@ -1,7 +1,7 @@
 import type { Deal } from "@/models/deal";
 import { buildDeal } from "@test/builders";
 
-import { holdGroupOrder } from "./list-groups";
+import { holdGroupOrder } from "./select-groups";
 
 const buildGroup = (primary: Deal, ...others: Deal[]) => ({
   primary,

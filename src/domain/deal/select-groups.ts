@@ -6,7 +6,7 @@ import type { MembersByDealId } from "./group-duplicates";
  * Returns one group for each set of duplicates in `deals`, in the order of `deals`.
  * The primary is the deal in `deals` whose source has the lowest sortOrder.
  */
-export function listGroups(
+export function selectGroups(
   deals: Deal[],
   membersByDealId: MembersByDealId,
   sortOrdersBySourceId: ReadonlyMap<string, number>,

@@ -25,7 +25,7 @@ const SENTENCE_END = /(?<!\) )\b(to|at|a|is|are|as|hits|get|\d for)( only| just)
 /** What separates a leading price from the product: "$949 -- Lisbon", "$10 | Bottle". */
 const LEADING_SEPARATOR = /^\*? ?[:|,.–—-]+ /;
 
-export interface ShortenedTitle {
+interface ShortenedTitle {
   /** Keeps the price only when it is inside a sentence. */
   shortTitle: string;
   /** Never contains the price. */

@@ -26,7 +26,7 @@ export interface ParsedEntry {
   priceText: string;
 }
 
-export interface FeedContext {
+interface FeedContext {
   feedUrl: string;
   baseUrl: string;
   dialect: PublisherDialect;

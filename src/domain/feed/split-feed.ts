@@ -2,7 +2,7 @@ import { FetchError } from "@/models/fetch-error";
 
 const ROOT_TAG = /<(rss|rdf:RDF|feed|html)[\s>]/i;
 
-export interface FeedSections {
+interface FeedSections {
   /** From the root's opening tag to the first entry. */
   headerXml: string;
   /** Lazy, so that a long document is not scanned in one task. */

@@ -3,7 +3,7 @@ import type { Coordinates } from "@/models/geo";
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export interface Displacement {
+interface Displacement {
   eastM: number;
   northM: number;
 }

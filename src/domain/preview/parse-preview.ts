@@ -2,14 +2,14 @@ import { Parser } from "htmlparser2";
 
 import { resolveHttpUrl } from "@/domain/url/http-url";
 
-export interface PreviewSpan {
+interface PreviewSpan {
   text: string;
   isBold: boolean;
   /** Always http(s). */
   url: string | null;
 }
 
-export interface PreviewBlock {
+interface PreviewBlock {
   /** "•" or "1." for a list item, and null for a paragraph. */
   marker: string | null;
   spans: PreviewSpan[];

@@ -8,7 +8,7 @@ const SHORTENED_WORD_COUNT = 3;
 /** A run of letters and digits, with the apostrophes, hyphens and ampersands inside it. */
 const WORD = /([\w&'’\u00c0-\u1fff\u3040-\ud7ff-]+)/g;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }
