@@ -9,6 +9,7 @@ const NATIVE_LIKE_CSS = `
   }
   /* A phone's window cannot scroll to the toast that waits below it. */
   #root { overflow: clip; }
+  input { outline: none; }
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
 `;
 
@@ -16,6 +17,11 @@ const NATIVE_LIKE_CSS = `
 export function installBrowserShims(): void {
   // A text field in a sheet calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+  // On a phone, pressing a button leaves a text field focused.
+  document.addEventListener("mousedown", (event) => {
+    if ((event.target as Element).closest("button")) event.preventDefault();
+  });
 
   // An unlayered !important rule would lose to Tailwind's reset, which is in the "base" layer.
   const style = document.createElement("style");

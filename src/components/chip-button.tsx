@@ -29,7 +29,7 @@ export function ChipButton({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       variant="secondary"
-      hitSlop={{ top: 6, bottom: 6, left: 3, right: 3 }}
+      hitSlop={{ top: 8, bottom: 4, left: 3, right: 3 }}
       onPress={() => onPress()}
       className={cn(
         "min-h-8 min-w-[38px] gap-1.5 rounded-lg px-2.5 active:opacity-70",

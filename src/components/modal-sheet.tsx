@@ -20,6 +20,7 @@ import { useBottomPadding } from "./use-layout";
 const MAX_SHEET_WIDTH = 560;
 /** The handle, title and footer, and a strip of backdrop that can be tapped. */
 const RESERVED_HEIGHT = 180;
+const MIN_SCROLL_HEIGHT = 60;
 
 export type SheetRef = RefObject<BottomSheetModal | null>;
 
@@ -53,6 +54,7 @@ export function SheetLayout({
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const availableHeight = height - top - paddingBottom - keyboardHeight - RESERVED_HEIGHT;
   const scrollViewRef = useRef<ScrollView>(null);
 
   return (
@@ -67,7 +69,7 @@ export function SheetLayout({
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         style={{
-          maxHeight: height - top - paddingBottom - keyboardHeight - RESERVED_HEIGHT,
+          maxHeight: Math.max(availableHeight, MIN_SCROLL_HEIGHT),
           borderRadius: 12,
         }}
         // A sheet's text fields come last, so this keeps them above the keyboard.

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import type { ButtonAction } from "./action-button";
@@ -9,6 +10,7 @@ import { useBottomPadding } from "./use-layout";
 
 const TOAST_DURATION_MS = 3000;
 const ACTION_TOAST_DURATION_MS = 6000;
+const SLIDE_DURATION_MS = 200;
 /** Clears the tab bar and the bottom action bars. */
 const BAR_CLEARANCE = 68;
 
@@ -58,7 +60,14 @@ const TOAST_CONFIG: ToastConfig = { notice: renderNotice };
 
 export function ToastHost(): ReactNode {
   const bottomOffset = useBottomPadding() + BAR_CLEARANCE;
+  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
   return (
-    <Toast config={TOAST_CONFIG} type="notice" position="bottom" bottomOffset={bottomOffset} />
+    <Toast
+      config={TOAST_CONFIG}
+      type="notice"
+      position="bottom"
+      bottomOffset={bottomOffset}
+      animationConfig={{ type: "timing", duration }}
+    />
   );
 }

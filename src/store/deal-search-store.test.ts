@@ -186,6 +186,13 @@ describe("remote results", () => {
     ]);
   });
 
+  it("drops those of a source that is then switched off", async () => {
+    const { lists, sources } = await createSearchStores({ "remote?tv": ["Remote TV"] });
+    await lists.search.search.submitSearch("tv");
+    await sources.setToggle("remote", "inSearch", false);
+    expect(getTitles(lists.search)).toEqual([]);
+  });
+
   it("does not store one that is only read", async () => {
     const { list, search, states, deals } = await createSearchStores({
       "remote?tv": ["Remote TV"],

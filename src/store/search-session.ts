@@ -71,7 +71,9 @@ export class SearchSession {
       const rank = ranksByDealId.get(deal.id) ?? null;
       if (rank !== null) cachedMatches.push({ deal, rank });
     }
-    return uniqBy([...cachedMatches, ...this.remoteMatches], ({ deal }) => deal.id)
+    const sourceIds = new Set(this.scope.getSources().map(({ id }) => id));
+    const remoteMatches = this.remoteMatches.filter(({ deal }) => sourceIds.has(deal.sourceId));
+    return uniqBy([...cachedMatches, ...remoteMatches], ({ deal }) => deal.id)
       .sort((left, right) => left.rank - right.rank || compareNewestFirst(left.deal, right.deal))
       .map(({ deal }) => deal);
   }

@@ -9,9 +9,6 @@ import { NoticeBanner } from "@/components/notice-banner";
 import { useAppStores } from "@/store/app-context";
 import type { DealSearchStore } from "@/store/deal-search-store";
 
-/** A press on the suggestion can blur the field before the press completes. */
-const SUGGESTION_HIDE_DELAY_MS = 200;
-
 interface DealSearchBarProps {
   search: DealSearchStore;
   placeholder: string;
@@ -34,9 +31,7 @@ export const DealSearchBar = observer(function DealSearchBar({
         hint={search.isQueryTooShort ? "Type one more character" : undefined}
         onChangeText={(text) => search.setText(text)}
         onSubmitEditing={() => search.flushSearch()}
-        onFocusChange={(hasFocus) =>
-          setTimeout(() => setIsFocused(hasFocus), SUGGESTION_HIDE_DELAY_MS)
-        }
+        onFocusChange={setIsFocused}
         className="mx-3"
       />
       {isFocused && search.text === "" && lastSearchQuery !== null && (

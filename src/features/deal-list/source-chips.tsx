@@ -84,7 +84,7 @@ export const SourceChips = observer(function SourceChips({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
 
-        contentContainerClassName="gap-1.5 px-3 pb-1.5 pt-2"
+        contentContainerClassName="gap-1.5 px-3 pb-1 pt-2"
       >
         <ChipButton
           label="All"

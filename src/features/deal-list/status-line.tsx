@@ -50,9 +50,9 @@ export const StatusLine = observer(function StatusLine({
     <Pressable
       role="button"
       accessibilityHint="Shows the status of each source"
-      hitSlop={{ top: 8, bottom: 12 }}
+      hitSlop={{ top: 2, bottom: 10 }}
       onPress={onPress}
-      className="min-h-6 flex-row items-center gap-0.5 px-4 active:opacity-60"
+      className="min-h-8 flex-row items-center gap-0.5 px-4 active:opacity-60"
     >
       <AppText variant="caption" tone="muted" className="flex-1">
         {describeDeals(list, clock.now)}

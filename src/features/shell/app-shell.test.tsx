@@ -35,15 +35,17 @@ it("recovers with Try again after the database failed to open", async () => {
   expect(getRowTitles()).toEqual(["Kettle"]);
 });
 
-it("offers to reload after a screen throws", async () => {
-  const { scanner } = await renderWithDeals({});
+it("reloads to Featured after a screen throws", async () => {
+  const { scanner } = await renderWithDeals({ alpha: ["Kettle"] });
   const errorSpy = jest.spyOn(console, "error").mockImplementation();
   scanner.Viewfinder.mockImplementation(() => {
     throw new Error("Test render failure");
   });
   await pressTab("Scan");
   errorSpy.mockRestore();
-  expect(screen.getByRole("button", { name: "Reload Salewire" })).toBeOnTheScreen();
+  await pressButton("Reload Salewire");
+  await advanceTime();
+  expect(getRowTitles()).toEqual(["Kettle"]);
 });
 
 it("leads from an unknown route to Featured", async () => {
