@@ -16,12 +16,13 @@ const PRICE_DETAILS = [
   /^[)\]*!.]+/,
   /^ from \$[\d,.]+/,
   / (shipped|delivered)\b!?/i,
-  / \((reg|was|orig|list|save|\d+% off)[^)]*\)/gi,
+  / \((reg|was|orig|list|retail)[^)]*\$[^)]*\)/i,
+  / \((save \S+|\d+% off)\)/i,
 ];
 /** What may follow a trailing price without continuing the sentence. */
 const CONDITION_START = /^$|^ ([(|+&]|w\/|(with|after|at|for|AC)\b)/i;
-/** A price after one of these is part of a sentence: "drops to $30", "2 for $17". */
-const SENTENCE_END = /(?<!\) )\b(to|at|a|is|are|as|hits|get|\d for)( only| just)? $/i;
+/** A price after one of these is part of a sentence: "drops to $30", but not "($6) to $30". */
+const SENTENCE_END = /(\b((?<!\) )to|at|a|is|are|as|hits|get|\d for)|→|->)( now| only| just)* $/i;
 /** What separates a leading price from the product: "$949 -- Lisbon", "$10 | Bottle". */
 const LEADING_SEPARATOR = /^\*? ?[:|,.–—-]+ /;
 

@@ -33,24 +33,25 @@ const ROLE_RULES: RoleRule[] = [
   // "to $25 from $32"
   { role: "listPrice", before: /\$[\d,.]+ from$/ },
   // "($449 value)", "$100 for $85", "$60, now $45"
-  { role: "listPrice", after: /^\+? value\b|^,? (for|now|->|→) (only |just )?\$/ },
+  { role: "listPrice", after: /^\+? (value|worth)\b|^,? (for|now|->|→) (only |just )?\$/ },
   // "save $20", "$20 off", "down 21% ($6.76)"
   { role: "discount", before: /\b(save|saves|saving|savings of|extra|additional|by|earn|win)$/ },
   { role: "discount", after: /^\+? ?(off|coupon|back|less|price drop|price cut)\b/ },
   { role: "discount", before: /\bdown [\d.]+% \($/ },
-  // "orders over $35", "free shipping w/ $35", "$35+"
-  { role: "threshold", before: /(\b(over|orders?|of|spend|min|minimum|on|with)|w\/)$/ },
+  // "orders over $35", "free shipping w/ $35", "$10 off $35", "$35+"
+  { role: "threshold", before: /(\b(over|orders?|of|spend|min|minimum|on|with)|w\/|\$\d+ off)$/ },
   {
     role: "threshold",
     after: /^\+(?! ?(free|fs|tax|ship))|^ (or more|purchase|order|spend|min)\b/,
   },
   // "under $15", "$170-$370"
   { role: "bound", before: /\b(under|below|less than|up to|as much as)$|\$[\d,.]+( to|[-–])$/ },
-  { role: "bound", after: /^[-–]\$?\d|^ to \$|^ (or|and|&) (less|under)\b/ },
+  { role: "bound", after: /^[-–]\$?\d|^ to \$|^ (or|and|&) (less|under|up)\b|^ deals\b/ },
 
   // "just $5 each" is the price of one item; "($0.66 per bar)" is a share of the price.
   { role: "price", before: /(?<!from )\b(just|only)$/ },
   { role: "unitPrice", after: /^ ?(each|ea\b|per\b(?! person)|a pop|apiece|\/ ?[a-z])/ },
+  { role: "unitPrice", before: /\b\d ?x$/ },
   // "from $22"
   { role: "startingPrice", before: /\b(from|starting at|starts? at|as low as)( just| only)?$/ },
   // "+ $20 GC", "$6 shipping"

@@ -38,6 +38,8 @@ describe("titles with several amounts", () => {
     ["a price drop", "Steamer - down 21% ($6.76) to $25.23 from $31.99", 2523],
     ["a unit price", "Snack bars ($0.66 per bar) $10.54", 1054],
     ["a calculation", "Game $34.99 - $3 coupon = $31.99", 3199],
+    ["a stated worth", "$80 worth of snacks only $22", 2200],
+    ["a multiple", "$100 ride gift cards (2x $50) $74.99", 7499],
     ["a shipping fee", "$6 shipping on the lamp for $30", 3000],
     ["a store credit", "Kettle $30 after store cash", 3000],
   ])("skips %s in %j", (_, title, expectedCents) => {
@@ -48,6 +50,9 @@ describe("titles with several amounts", () => {
 it.each([
   "Up to $150 off phones",
   "$10 off $20+",
+  "$10 off $50 household order",
+  "Everything $9.99 & up",
+  "Free Spirit jackets on sale",
   "Gifts under $25",
   "Winter sale: jackets from $29",
   "Up to 70% off clogs, sandals only $15",

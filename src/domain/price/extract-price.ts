@@ -9,7 +9,8 @@ export interface ExtractedPrice {
 }
 
 const DISCOUNT_RANGE = /\bup to (an extra )?(\d+%|\$[\d,]+ off)/i;
-const SALE_WORDING = /\b(?<!on )sale\b|\b(deals|clearance|styles|more from)\b|% off.* from\b/i;
+const SALE_WORDING =
+  /\b(?<!on )sale\b|\b(deals|clearance|styles|more from)\b|\d%.* (from|starting)\b/i;
 
 const FREE_ITEM_PATTERNS = [
   // "Free game from Epic"
@@ -20,7 +21,7 @@ const FREE_ITEM_PATTERNS = [
   /[ ([]free\W*($|[([@+]| (to|at|on|via) )/i,
 ];
 const FREE_SERVICE = /\bfree (\w+[ -])?(shipping|s&h|s\/h|delivery|pickup|returns)\b/gi;
-const CONDITIONAL_OFFER = /\b(buy|bogo|purchases?|orders?|spend)\b|\d% off|\$\d+ off/i;
+const CONDITIONAL_OFFER = /\b(buy|bogo|purchases?|orders?|spend|sale)\b|\d% off|\$\d+ off/i;
 const FREE_OF_INGREDIENT = /\b(sugar|gluten|bpa|fragrance|dairy|hands|tax|ad) free\b/gi;
 
 function isFreeItem(title: string): boolean {
