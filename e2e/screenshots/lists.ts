@@ -39,6 +39,7 @@ test("featured when loaded", async ({ app, page }) => {
   await app.tapButton("Clear text");
 
   await app.tapButton("Filters");
+  await app.getButton("Reset").tap();
   for (const phrase of ["refurbished", "gift card", "Temu"]) {
     await app.getField("Add a word or a store").fill(phrase);
     await page.keyboard.press("Enter");

@@ -1,14 +1,22 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { formatDiscount, formatPriceCents } from "@/lib/format-number";
 import type { Currency } from "@/models/deal";
 import type { DeviceLocale } from "@/models/dependencies";
 
 import { AppText } from "./app-text";
+import { useListWidth } from "./use-layout";
 
-/** A row has space for the list price only when both prices are this short together. */
-const MAX_ROW_PRICE_LENGTH = 16;
+/** A row's margins, thumbnail, discount badge and bookmark. */
+const ROW_FIXED_WIDTH = 220;
+const PRICE_CHARACTER_WIDTH = 10;
+
+/** Returns how many characters of price fit on the first line of a row. */
+function useRowPriceLength(): number {
+  const { fontScale } = useWindowDimensions();
+  return (useListWidth() - ROW_FIXED_WIDTH) / (PRICE_CHARACTER_WIDTH * fontScale);
+}
 
 interface PriceLineProps {
   price: { priceCents: number | null; listPriceCents?: number | null; currency: Currency | null };
@@ -24,12 +32,13 @@ export function PriceLine({
   isLarge = false,
   isMuted = false,
 }: PriceLineProps): ReactNode {
+  const maxLength = useRowPriceLength();
   const { priceCents, listPriceCents = null, currency } = price;
   if (priceCents === null || currency === null) return null;
 
   const priceText = formatPriceCents(priceCents, currency, locale);
   const listPriceText = listPriceCents ? formatPriceCents(listPriceCents, currency, locale) : "";
-  const fitsListPrice = isLarge || priceText.length + listPriceText.length <= MAX_ROW_PRICE_LENGTH;
+  const fitsListPrice = isLarge || priceText.length + listPriceText.length <= maxLength;
   const priceTone = priceCents === 0 ? "success" : "default";
 
   return (

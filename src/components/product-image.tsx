@@ -9,15 +9,25 @@ import { AppText } from "./app-text";
 
 const FADE_DURATION_MS = 180;
 
-interface ProductImageProps {
+interface ImageSourceProps {
   uri: string | null;
+  /** While it stays the same, a change of `uri` keeps the current image until the next has loaded. */
+  recyclingKey?: string;
+}
+
+interface ProductImageProps extends ImageSourceProps {
   /** Rendered when `uri` is null or fails to load. */
   fallback: ReactNode;
   className: string;
 }
 
 /** Product photos usually have a white background, so the tile is light in every theme. */
-export function ProductImage({ uri, fallback, className }: ProductImageProps): ReactNode {
+export function ProductImage({
+  uri,
+  recyclingKey,
+  fallback,
+  className,
+}: ProductImageProps): ReactNode {
   const [failedUri, setFailedUri] = useState<string | null>(null);
   if (uri === null || uri === failedUri) return fallback;
   return (
@@ -25,7 +35,7 @@ export function ProductImage({ uri, fallback, className }: ProductImageProps): R
       <Image
         source={{ uri }}
         alt=""
-        recyclingKey={uri}
+        recyclingKey={recyclingKey}
         contentFit="contain"
         cachePolicy="memory-disk"
         transition={FADE_DURATION_MS}
@@ -36,13 +46,12 @@ export function ProductImage({ uri, fallback, className }: ProductImageProps): R
   );
 }
 
-interface ThumbnailProps {
-  uri: string | null;
+interface ThumbnailProps extends ImageSourceProps {
   /** Its initials replace a missing image. */
   name: string;
 }
 
-export function Thumbnail({ uri, name }: ThumbnailProps): ReactNode {
+export function Thumbnail({ name, ...sourceProps }: ThumbnailProps): ReactNode {
   const initials = (
     <View
       aria-hidden
@@ -53,5 +62,5 @@ export function Thumbnail({ uri, name }: ThumbnailProps): ReactNode {
       </AppText>
     </View>
   );
-  return <ProductImage uri={uri} fallback={initials} className="size-20 rounded-lg p-1" />;
+  return <ProductImage {...sourceProps} fallback={initials} className="size-20 rounded-lg p-1" />;
 }

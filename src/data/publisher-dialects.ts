@@ -25,6 +25,7 @@ const DIALECTS_BY_PUBLISHER: Record<string, PublisherDialect> = {
   dealcatcher: { merchantTagPattern: /^(.{2,40}?) - / },
   bensbargains: { merchantTagPattern: / at (?!.* at )([^$]{2,40})$/ },
   hip2save: { imageElement: "thumbnail-image" },
+  theflightdeal: { hasSentenceTitles: true },
   "9to5toys": {
     hasSentenceTitles: true,
     pricePhrasePattern: /Buy for \$\S+( \(Reg\. \S+\))?/,

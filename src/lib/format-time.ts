@@ -2,33 +2,31 @@ import memoize from "lodash/memoize";
 
 import type { DeviceLocale } from "@/models/dependencies";
 
+import { formatQuantity } from "./format-number";
+
 const MINUTE_MS = 60 * 1000;
-const UNITS = [
-  { durationMs: 24 * 60 * MINUTE_MS, symbol: "d", abbreviation: "d" },
-  { durationMs: 60 * MINUTE_MS, symbol: "h", abbreviation: "h" },
-  { durationMs: MINUTE_MS, symbol: "m", abbreviation: "min" },
-];
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
 
 const getDateFormats = memoize((languageTag: string) => ({
   time: new Intl.DateTimeFormat(languageTag, { hour: "numeric", minute: "2-digit" }),
   day: new Intl.DateTimeFormat(languageTag, { month: "short", day: "numeric" }),
 }));
 
-function findLargestUnit(ageMs: number): (typeof UNITS)[number] | undefined {
-  return UNITS.find(({ durationMs }) => ageMs >= durationMs);
-}
-
 /** "now", "2m", "3h", "1d" */
 export function formatCompactAge(timestamp: number, now: number): string {
-  const unit = findLargestUnit(now - timestamp);
-  return unit ? `${Math.floor((now - timestamp) / unit.durationMs)}${unit.symbol}` : "now";
+  const ageMs = now - timestamp;
+  if (ageMs >= DAY_MS) return `${Math.floor(ageMs / DAY_MS)}d`;
+  if (ageMs >= HOUR_MS) return `${Math.floor(ageMs / HOUR_MS)}h`;
+  return ageMs >= MINUTE_MS ? `${Math.floor(ageMs / MINUTE_MS)}m` : "now";
 }
 
-/** "just now", "2 min ago", "3 h ago" */
+/** "just now", "2 min ago", "3 h ago", "1 day ago" */
 export function formatRelativeTime(timestamp: number, now: number): string {
-  const unit = findLargestUnit(now - timestamp);
-  if (!unit) return "just now";
-  return `${Math.floor((now - timestamp) / unit.durationMs)} ${unit.abbreviation} ago`;
+  const ageMs = now - timestamp;
+  if (ageMs >= DAY_MS) return `${formatQuantity(Math.floor(ageMs / DAY_MS), "day")} ago`;
+  if (ageMs >= HOUR_MS) return `${Math.floor(ageMs / HOUR_MS)} h ago`;
+  return ageMs >= MINUTE_MS ? `${Math.floor(ageMs / MINUTE_MS)} min ago` : "just now";
 }
 
 /** "8:12 AM" today, and "Jan 8, 8:12 AM" on another day. */

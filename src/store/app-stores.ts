@@ -53,12 +53,22 @@ export interface AppStores {
   lists: DealLists;
 }
 
+export async function loadSettingsStore({
+  settingsStorage,
+  systemColorScheme,
+}: StoreDependencies): Promise<SettingsStore> {
+  return new SettingsStore(settingsStorage, await readSettings(settingsStorage, systemColorScheme));
+}
+
 /** Opens storage and builds the stores from it. Makes no network request. */
-export async function createAppStores(dependencies: StoreDependencies): Promise<AppStores> {
-  const { feedClient, imageStorage, settingsStorage, networkMonitor } = dependencies;
-  const [database, storedSettings, connectionType] = await Promise.all([
+export async function createAppStores(
+  dependencies: StoreDependencies,
+  loadedSettings?: SettingsStore,
+): Promise<AppStores> {
+  const { feedClient, imageStorage, networkMonitor } = dependencies;
+  const [database, settings, connectionType] = await Promise.all([
     dependencies.openConnection().then(AppDatabase.open),
-    readSettings(settingsStorage, dependencies.systemColorScheme),
+    loadedSettings ?? loadSettingsStore(dependencies),
     networkMonitor.getConnectionType(),
   ]);
   const records = await database.runTransaction(async (connection) => {
@@ -73,7 +83,6 @@ export async function createAppStores(dependencies: StoreDependencies): Promise<
   });
 
   const services = { database, feedClient, imageStorage, requestQueue: new RequestQueue() };
-  const settings = new SettingsStore(settingsStorage, storedSettings);
   const network = new NetworkStore(networkMonitor, settings, connectionType);
   const sources = new SourceStore(database, records.sources);
   const deals = new DealStore(database, records.deals);

@@ -43,7 +43,11 @@ export const DealRowContent = observer(function DealRowContent({
         testID={`strip-${state}`}
         className={`absolute inset-y-0 left-0 w-1 ${STATE_CLASS_NAMES[state]}`}
       />
-      <Thumbnail uri={savedImages.getImageUri(deal)} name={deal.merchant ?? deal.sourceName} />
+      <Thumbnail
+        recyclingKey={deal.id}
+        uri={savedImages.getImageUri(deal)}
+        name={deal.merchant ?? deal.sourceName}
+      />
       <View className="flex-1">
         <View className="pr-6">
           <PriceLine price={deal} locale={locale} isMuted={isRead} />

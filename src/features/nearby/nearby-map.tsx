@@ -15,11 +15,15 @@ const ORIGIN_MARKER = (
   </View>
 );
 
+interface NearbyMapProps {
+  nearby: NearbyStore;
+  className: string;
+}
+
 export const NearbyMap = observer(function NearbyMap({
   nearby,
-}: {
-  nearby: NearbyStore;
-}): ReactNode {
+  className,
+}: NearbyMapProps): ReactNode {
   const { StoreMap = StorePlot } = useAppDependencies();
   const { origin, stores, selectedIndex } = nearby;
   if (!origin || stores.length === 0) {
@@ -32,13 +36,15 @@ export const NearbyMap = observer(function NearbyMap({
     );
   }
   return (
-    <StoreMap
-      origin={origin}
-      stores={stores}
-      selectedIndex={selectedIndex}
-      onSelect={nearby.selectStore}
-      renderMarker={(index) => <StoreNumber index={index} isSelected={index === selectedIndex} />}
-      originMarker={ORIGIN_MARKER}
-    />
+    <View className={`overflow-hidden rounded-xl border border-border ${className}`}>
+      <StoreMap
+        origin={origin}
+        stores={stores}
+        selectedIndex={selectedIndex}
+        onSelect={nearby.selectStore}
+        renderMarker={(index) => <StoreNumber index={index} isSelected={index === selectedIndex} />}
+        originMarker={ORIGIN_MARKER}
+      />
+    </View>
   );
 });

@@ -84,11 +84,7 @@ const NearbyResults = observer(function NearbyResults({
         />
       ) : (
         <>
-          {!isTwoPane && (
-            <View className="mx-3 h-[30%] overflow-hidden rounded-xl">
-              <NearbyMap nearby={nearby} />
-            </View>
-          )}
+          {!isTwoPane && <NearbyMap nearby={nearby} className="mx-3 h-[30%]" />}
           <StoreList nearby={nearby} findMoreAction={findMoreAction} />
         </>
       )}
@@ -107,7 +103,9 @@ export const NearbyScreen = observer(function NearbyScreen(): ReactNode {
 
   return (
     <ScreenFrame isFullWidth>
-      <TwoPaneLayout detail={<NearbyMap nearby={nearby} />}>
+      <TwoPaneLayout
+        detail={<NearbyMap nearby={nearby} className="mx-3 mb-safe-or-3 mt-2 flex-1" />}
+      >
         <StackHeader title="Nearby stores" />
         <InputField
           icon="search"

@@ -10,7 +10,7 @@ interface StoreNumberProps {
 
 /** The numbered disc that links a row to its marker. */
 export function StoreNumber({ index, isSelected }: StoreNumberProps): ReactNode {
-  const colorClassName = isSelected ? "border-accent bg-accent" : "border-border bg-surface";
+  const colorClassName = isSelected ? "border-accent bg-accent" : "border-muted/50 bg-surface";
   return (
     <View className={`size-7 items-center justify-center rounded-full border ${colorClassName}`}>
       <AppText

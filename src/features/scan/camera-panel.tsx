@@ -27,7 +27,7 @@ function FramedViewfinder({
   useFocusEffect(useCallback(() => () => setIsTorchOn(false), []));
 
   return (
-    <View className="aspect-[3/2] w-full overflow-hidden rounded-xl bg-black">
+    <View className="h-61 md:h-80 overflow-hidden rounded-xl bg-black">
       <Viewfinder
         isActive={isFocused && isForeground}
         isTorchOn={isTorchOn}

@@ -5,23 +5,23 @@ import { Uniwind } from "uniwind";
 import type { AppDependencies } from "@/models/dependencies";
 import { COLOR_SCHEMES_BY_THEME } from "@/models/settings";
 import { useAppDependencies } from "@/store/app-context";
-import { createAppStores, type AppStores } from "@/store/app-stores";
+import { createAppStores, loadSettingsStore, type AppStores } from "@/store/app-stores";
 
 type Startup =
   | { status: "loading" }
   | { status: "failed"; retry: () => void }
   | { status: "ready"; stores: AppStores };
 
-/** The theme follows the settings from here on, so the first frame already has the stored one. */
+/** The theme follows the settings before the database opens, so a failure screen has it too. */
 async function openThemedStores(dependencies: AppDependencies): Promise<AppStores> {
-  const stores = await createAppStores(dependencies);
+  const settings = await loadSettingsStore(dependencies);
   autorun(() => {
-    const { theme } = stores.settings;
+    const { theme } = settings;
     Uniwind.setTheme(theme);
     // Uniwind resets the native colour scheme for any theme other than light and dark.
     dependencies.systemActions.setColorScheme(COLOR_SCHEMES_BY_THEME[theme]);
   });
-  return stores;
+  return createAppStores(dependencies, settings);
 }
 
 export function useAppStartup(): Startup {

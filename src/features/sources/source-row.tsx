@@ -90,7 +90,7 @@ export const SourceRow = observer(function SourceRow({
           </View>
         </Sortable.Handle>
         <View className="flex-1 py-2">
-          <View className="flex-row items-center gap-1.5">
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
             <AppText className="shrink">{source.name}</AppText>
             <OutlineTag label={source.region} />
           </View>
@@ -109,6 +109,9 @@ export const SourceRow = observer(function SourceRow({
       <View className={isLast || isDragged ? "opacity-0" : ""}>
         <RowSeparator />
       </View>
+      {isDragged && (
+        <View className="pointer-events-none absolute inset-0 rounded-xl border border-border" />
+      )}
     </View>
   );
 });

@@ -53,25 +53,6 @@ export const DealViewer = observer(function DealViewer({
     );
   }
 
-  const buttons = (
-    <>
-      <ActionButton
-        variant="secondary"
-        icon={isSaved ? "bookmark" : "bookmark-outline"}
-        iconTone={isSaved ? "saved" : undefined}
-        label={isSaved ? "Unsave" : "Save"}
-        onPress={() => toggleSaved(group)}
-        className="w-[38%]"
-      />
-      <ActionButton
-        label="Open in browser"
-        trailingIcon="open-outline"
-        onPress={() => openBrowser(deal.url)}
-        className="flex-1"
-      />
-    </>
-  );
-
   return (
     <View testID="deal-viewer" className="flex-1">
       <View className="min-h-13 w-full max-w-170 flex-row items-center justify-between self-center px-3">
@@ -89,11 +70,22 @@ export const DealViewer = observer(function DealViewer({
       ) : (
         <FullView deal={deal} onShowPreview={() => setMode("preview")} />
       )}
-      {isPane ? (
-        <View className="w-full max-w-170 flex-row gap-2 self-center px-3 py-2">{buttons}</View>
-      ) : (
-        <BottomBar>{buttons}</BottomBar>
-      )}
+      <BottomBar isAboveTabBar={isPane}>
+        <ActionButton
+          variant="secondary"
+          icon={isSaved ? "bookmark" : "bookmark-outline"}
+          iconTone={isSaved ? "saved" : undefined}
+          label={isSaved ? "Unsave" : "Save"}
+          onPress={() => toggleSaved(group)}
+          className="w-[38%]"
+        />
+        <ActionButton
+          label="Open in browser"
+          trailingIcon="open-outline"
+          onPress={() => openBrowser(deal.url)}
+          className="flex-1"
+        />
+      </BottomBar>
     </View>
   );
 });
