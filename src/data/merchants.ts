@@ -1,6 +1,6 @@
 const splitNames = (names: string): string[] => names.trim().split(/,\s+/);
 
-/** Sellers with no physical stores. */
+/** Merchants with no physical stores. */
 export const ONLINE_ONLY_MERCHANTS: string[] = splitNames(`
   Amazon, AliExpress, Backcountry, BuyDig, Chewy, eBay, Epic Games, Etsy, Fanatical, GOG,
   Green Man Gaming, Groupon, HSN, Humble Bundle, Meh, Monoprice, MorningSave, Newegg,
@@ -24,7 +24,7 @@ export const BRANDS: string[] = splitNames(`
   HP, Jackery, Lands' End, LEGO, Lenovo, LG, lululemon, Microsoft, New Balance, Nike, Puma, Reebok,
   Samsung, Under Armour`);
 
-/** Names that also occur in product titles, so that a bare mention does not identify the seller. */
+/** Names that also occur in product titles, so that a bare mention does not identify the merchant. */
 export const AMBIGUOUS_MERCHANTS: string[] = [
   ...BRANDS,
   ...splitNames("Chewy, Indigo, Meh, Staples, Steam, Well.ca"),

@@ -58,6 +58,7 @@ class GroupIndex {
   }
 
   findMatch(deal: Deal): Group | undefined {
+    // A price within a dollar can round down to the same dollar or to either neighbour.
     for (const key of this.getKeys(deal, [0, -1, 1])) {
       const match = this.groupsByKey.get(key)?.find(({ first }) => isTitleMatch(first, deal));
       if (match) return match;
@@ -70,12 +71,12 @@ class GroupIndex {
     dollarOffsets: number[],
   ): string[] {
     if (merchant === null || titleKey === "") return [];
-    const seller = `${region} ${getCachedMerchantKey(merchant)}`;
+    const scope = `${region} ${getCachedMerchantKey(merchant)}`;
     const priceKeys =
       priceCents === null
         ? []
-        : dollarOffsets.map((offset) => `${seller} $${Math.floor(priceCents / 100) + offset}`);
-    return [`${seller} ${titleKey}`, ...priceKeys];
+        : dollarOffsets.map((offset) => `${scope} $${Math.floor(priceCents / 100) + offset}`);
+    return [`${scope} ${titleKey}`, ...priceKeys];
   }
 }
 

@@ -55,6 +55,8 @@ it.each([
   ["redflagdeals", "[No Frills] $1 soup clearance", "$1 soup clearance"],
   ["hip2save", "Mop Just $29.99 Shipped on Amazon (Reg. $70)", "Mop"],
   ["camelcamelcamel", "Steamer - down 21% ($6.76) to $25.23 from $31.99", "Steamer"],
+  ["alpha", "Get free shipping on toys", "Get free shipping on toys"],
+  ["alpha", "Boots $60, free shipping over $75", "Boots"],
   ["alpha", "Webcam drops to $30", "Webcam drops to $30"],
   ["9to5toys", "Grab this webcam for $30 (Reg. $60)", "Grab this webcam for $30 (Reg. $60)"],
 ])("shortens the %s title %j to %j", (publisher, title, expectedTitle) => {

@@ -26,7 +26,26 @@ function extractSummaryPrice(summary: string, dialect: PublisherDialect): Extrac
 /** A price element can hold a threshold, so it is trusted only to add cents to a rounded price. */
 function refinePriceCents(priceCents: number, priceText: string): number {
   const exactCents = Math.round(parseFloat(priceText) * 100);
-  return Math.abs(exactCents - priceCents) < 100 ? exactCents : priceCents;
+  const isRounded = priceCents % 100 === 0 && Math.abs(exactCents - priceCents) < 100;
+  return isRounded ? exactCents : priceCents;
+}
+
+function createPriceFields(
+  price: ExtractedPrice | null,
+  entry: ParsedEntry,
+  region: Region,
+): Pick<Deal, "priceCents" | "listPriceCents" | "currency"> {
+  if (!price) return { priceCents: null, listPriceCents: null, currency: null };
+  return {
+    priceCents: refinePriceCents(price.priceCents, entry.priceText),
+    listPriceCents: price.listPriceCents ?? findListPriceCents(entry.summary, price.priceCents),
+    currency: price.amount?.currency ?? CURRENCIES_BY_REGION[region],
+  };
+}
+
+function removeMerchantTag(title: string, { merchantTagPattern }: PublisherDialect): string {
+  if (!merchantTagPattern) return title;
+  return title.replace(merchantTagPattern, "").trim() || title;
 }
 
 export function normalizeEntry(
@@ -37,8 +56,7 @@ export function normalizeEntry(
   const dialect = getPublisherDialect(source.publisher);
   const canonicalUrl = canonicalizeUrl(entry.url);
   const merchant = extractMerchant(entry, dialect);
-  const untaggedTitle =
-    entry.title.replace(dialect.merchantTagPattern ?? "", "").trim() || entry.title;
+  const untaggedTitle = removeMerchantTag(entry.title, dialect);
   const titlePrice = extractPrice(untaggedTitle);
   const price = titlePrice ?? extractSummaryPrice(entry.summary, dialect);
   const { shortTitle, productText } = shortenTitle(
@@ -54,10 +72,7 @@ export function normalizeEntry(
     url: entry.url,
     summary: entry.summary,
     imageUrl: entry.imageUrl,
-    priceCents: price && refinePriceCents(price.priceCents, entry.priceText),
-    listPriceCents:
-      price && (price.listPriceCents ?? findListPriceCents(entry.summary, price.priceCents)),
-    currency: price && (price.amount?.currency ?? CURRENCIES_BY_REGION[source.region]),
+    ...createPriceFields(price, entry, source.region),
     merchant,
     publishedAt: Math.min(entry.publishedAt ?? fetchedAt, fetchedAt),
     fetchedAt,

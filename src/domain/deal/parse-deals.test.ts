@@ -61,6 +61,7 @@ it.each([
 it.each([
   ["Rug for $9", "9.34", 934],
   ["Rug for $9", "35.00", 900],
+  ["Rug for $34.50", "35.00", 3450],
   ["$10 off $20+", "20.00", null],
 ])(
   "combines the title %j and dealnews:price %s into %s cents",

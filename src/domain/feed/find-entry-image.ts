@@ -29,8 +29,8 @@ export function findInlineImage(html: string, baseUrl: string): string | null {
   for (const [tag] of html.matchAll(IMG_TAG)) {
     if (DECORATIVE_IMAGE.test(tag)) continue;
     const [, doubleQuoted, singleQuoted, unquoted = ""] = SRC_ATTRIBUTE.exec(tag) ?? [];
-    const source = decodeHTMLAttribute(doubleQuoted ?? singleQuoted ?? unquoted);
-    const url = resolveHttpUrl(source, baseUrl);
+    const srcAttribute = decodeHTMLAttribute(doubleQuoted ?? singleQuoted ?? unquoted);
+    const url = resolveHttpUrl(srcAttribute, baseUrl);
     if (url) return url;
   }
   return null;

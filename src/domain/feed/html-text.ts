@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from "entities/decode";
 
-import { collapseWhitespace } from "@/domain/text/normalize-text";
+import { collapseWhitespace, IRREGULAR_WHITESPACE } from "@/domain/text/normalize-text";
 
 const MAX_SUMMARY_LENGTH = 300;
 const MAX_TITLE_LENGTH = 400;
@@ -35,15 +35,15 @@ export function extractSummary(html: string): string {
 
 function appendText(text: string, encodedText: string): string {
   if (encodedText === "") return text;
-  const addition = decodeHTMLStrict(encodedText).replace(/\s{2,}|[\t\n\r\u00a0]/g, " ");
+  const addition = decodeHTMLStrict(encodedText).replace(IRREGULAR_WHITESPACE, " ");
   return text + (text === "" || text.endsWith(" ") ? addition.trimStart() : addition);
 }
 
 /** Returns the index after a tag, a comment, or the content of a script or style element. */
 function findMarkupEnd(html: string, markup: RegExpExecArray, tagName?: string): number {
   const tagEnd = markup.index + markup[0].length;
-  const opensCode = (tagName === "script" || tagName === "style") && markup[0][1] !== "/";
-  if (tagName && !opensCode) return tagEnd;
+  const isRawTextStartTag = (tagName === "script" || tagName === "style") && markup[0][1] !== "/";
+  if (tagName && !isRawTextStartTag) return tagEnd;
 
   const terminator = tagName ? `</${markup[1]}>` : "-->";
   const terminatorIndex = html.indexOf(terminator, tagEnd);

@@ -197,12 +197,16 @@ describe("damaged documents", () => {
     ["an unclosed element", `<item><title>B${LINK}</item>`],
     ["no closing tag", `<item><title>B</title>${LINK}`],
     ["an unclosed attribute", `<item><title lang="en>B</title>${LINK}</item>`],
+    [
+      "an unclosed CDATA section",
+      `<item><title>B</title><description><![CDATA[</description>${LINK}</item>`,
+    ],
+    ["an unclosed comment", `<item><title>B</title><!-- ${LINK}</item>`],
     ["a reserved element name", `<item><__proto__>B</__proto__></item>`],
   ])("loses only the entry with %s", (_, malformedXml) => {
-    expect(parseTitles(wrapInRss(formatItem("A") + malformedXml + formatItem("C")))).toEqual([
-      "A",
-      "C",
-    ]);
+    expect(
+      parseTitles(wrapInRss(formatItem("A") + malformedXml + formatItem("<![CDATA[C]]>"))),
+    ).toEqual(["A", "C"]);
   });
 
   it.each([

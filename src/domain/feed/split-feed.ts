@@ -9,6 +9,13 @@ interface FeedSections {
   entryXmls: Iterable<string>;
 }
 
+/** Returns the length of a CDATA section's or comment's content, or 0 when it is never closed. */
+function measureSection(xml: string, opener: string, contentStart: number): number {
+  const nextOpenerIndex = xml.indexOf(opener, contentStart);
+  const content = xml.slice(contentStart, nextOpenerIndex === -1 ? undefined : nextOpenerIndex);
+  return Math.max(content.indexOf(opener === "<!--" ? "-->" : "]]>"), 0);
+}
+
 /** Yields each complete `tagName` element, ignoring tags in CDATA sections and comments. */
 function* iterateElements(xml: string, tagName: string): Generator<string> {
   const token = new RegExp(`<(?:!\\[CDATA\\[|!--|${tagName}[\\s>]|/${tagName}\\s*>)`, "g");
@@ -17,9 +24,7 @@ function* iterateElements(xml: string, tagName: string): Generator<string> {
   for (let match = token.exec(xml); match; match = token.exec(xml)) {
     const text = match[0];
     if (text.startsWith("<!")) {
-      const sectionEnd = xml.indexOf(text === "<!--" ? "-->" : "]]>", token.lastIndex);
-      if (sectionEnd === -1) return;
-      token.lastIndex = sectionEnd;
+      token.lastIndex += measureSection(xml, text, token.lastIndex);
     } else if (!text.startsWith("</")) {
       start = match.index;
     } else if (start !== null) {

@@ -6,21 +6,21 @@ import type { PublisherDialect } from "@/models/publisher";
 import { findKnownMerchant, findMerchantMentions, type MerchantMention } from "./merchant-names";
 
 /** After a name: "Amazon has", "Best Buy is now offering", "Walmart.com". */
-const SELLER_SUFFIX = /^(has|offers|com|ca|is (\w+ )?offering)\b/;
-/** "Acme Tools has …" or "Seller via Acme Tools [acme.com] has …"; group 1 is the merchant. */
-const OPENING_SELLER = /^(?:.{1,60} via )?((?:[A-Z][\w'’&.!-]* ){1,4})(?:\[\S+\] )?has /;
+const MERCHANT_SUFFIX = /^(has|offers|com|ca|is (\w+ )?offering)\b/;
+/** "Acme Tools has …" or "Brand via Acme Tools [acme.com] has …"; group 1 is the merchant. */
+const OPENING_MERCHANT = /^(?:.{1,60} via )?((?:[A-Z][\w'’&.!-]* ){1,4})(?:\[\S+\] )?has /;
 const PRONOUN = /^(This|That|It|He|She|There|Who|Everyone|Anyone)\b/;
 
-function isNamedAsSeller({ previousWord, nextWords, isAmbiguous }: MerchantMention): boolean {
+function isNamedAsMerchant({ previousWord, nextWords, isAmbiguous }: MerchantMention): boolean {
   // "Save on Apple laptops" and "shoes from Nike" name a product's brand.
   const prepositions = isAmbiguous ? ["at", "via"] : ["at", "via", "on", "from"];
-  return prepositions.includes(previousWord) || SELLER_SUFFIX.test(nextWords);
+  return prepositions.includes(previousWord) || MERCHANT_SUFFIX.test(nextWords);
 }
 
-/** Returns the known merchant that the texts name as the seller, or else the first retailer. */
+/** Returns the known merchant that the texts name as the merchant, or else the first retailer. */
 function findMentionedMerchant(...texts: string[]): string | undefined {
   const mentions = texts.flatMap(findMerchantMentions);
-  return (mentions.find(isNamedAsSeller) ?? mentions.find(({ isAmbiguous }) => !isAmbiguous))
+  return (mentions.find(isNamedAsMerchant) ?? mentions.find(({ isAmbiguous }) => !isAmbiguous))
     ?.merchant;
 }
 
@@ -38,16 +38,16 @@ function findStatedMerchant(entry: ParsedEntry, dialect: PublisherDialect): stri
   );
 }
 
-function findOpeningSeller(summary: string): string | undefined {
-  const name = OPENING_SELLER.exec(summary)?.[1]?.trim();
+function findOpeningMerchant(summary: string): string | undefined {
+  const name = OPENING_MERCHANT.exec(summary)?.[1]?.trim();
   return name && !PRONOUN.test(name) ? name : undefined;
 }
 
-/** Returns the seller in its standard spelling, or null when the entry names none. */
+/** Returns the merchant in its standard spelling, or null when the entry names none. */
 export function extractMerchant(entry: ParsedEntry, dialect: PublisherDialect): string | null {
   const statedName = findStatedMerchant(entry, dialect);
   if (statedName) return resolveMerchant(statedName) ?? statedName;
   return (
-    findMentionedMerchant(entry.title, entry.summary) ?? findOpeningSeller(entry.summary) ?? null
+    findMentionedMerchant(entry.title, entry.summary) ?? findOpeningMerchant(entry.summary) ?? null
   );
 }

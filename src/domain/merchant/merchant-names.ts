@@ -56,9 +56,8 @@ function matchNameAt(
     index++
   ) {
     key += lowerCaseWords[index];
-    // The second form is a possessive: "Amazon’s".
-    const merchant =
-      MERCHANTS_BY_KEY.get(key) ?? (key.endsWith("s") && MERCHANTS_BY_KEY.get(key.slice(0, -1)));
+    const keyWithoutPossessive = key.endsWith("s") ? key.slice(0, -1) : key;
+    const merchant = MERCHANTS_BY_KEY.get(key) ?? MERCHANTS_BY_KEY.get(keyWithoutPossessive);
     if (merchant) match = { merchant, end: index + 1 };
   }
   return match;
@@ -72,8 +71,8 @@ export function findMerchantMentions(text: string): MerchantMention[] {
 
   words.forEach((word, index) => {
     const isDomain = words[index + 1] === "com" || words[index + 1] === "ca";
-    const match =
-      (word !== lowerCaseWords[index] || isDomain) && matchNameAt(lowerCaseWords, index);
+    if (word === lowerCaseWords[index] && !isDomain) return;
+    const match = matchNameAt(lowerCaseWords, index);
     if (!match) return;
     mentions.push({
       merchant: match.merchant,

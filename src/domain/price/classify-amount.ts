@@ -37,6 +37,8 @@ const ROLE_RULES: RoleRule[] = [
   // "save $20", "$20 off", "down 21% ($6.76)"
   { role: "discount", before: /\b(save|saves|saving|savings of|extra|additional|by|earn|win)$/ },
   { role: "discount", after: /^\+? ?(off|coupon|back|less|price drop|price cut)\b/ },
+  { role: "discount", before: /\bsave (nearly|almost|about|another)$|, get$/ },
+  { role: "discount", after: /^ (cheaper|lower|de rabais)\b/ },
   { role: "discount", before: /\bdown [\d.]+% \($/ },
   // "orders over $35", "free shipping w/ $35", "$10 off $35", "$35+"
   { role: "threshold", before: /(\b(over|orders?|of|spend|min|minimum|on|with)|w\/|\$\d+ off)$/ },
@@ -61,6 +63,7 @@ const ROLE_RULES: RoleRule[] = [
   { role: "price", after: /^ (after|with|at|on|and|plus|when|shipped|free)\b/ },
   { role: "discount", after: /^( [a-z-]+){0,2} (savings?|discount|rebate)\b/ },
   { role: "faceValue", after: /^( [a-z&][\w'’.&-]*){0,5} e?-?(gift ?cards?|gcs?|vouchers?)\b/ },
+  { role: "faceValue", before: /\bgift cards? \($/ },
   { role: "faceValue", after: /^( [a-z][\w'’.]*){0,2} (credits?|cash|cashback|rewards?|bonus)\b/ },
 ];
 

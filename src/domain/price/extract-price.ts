@@ -13,19 +13,20 @@ const SALE_WORDING =
   /\b(?<!on )sale\b|\b(deals|clearance|styles|more from)\b|\d%.* (from|starting)\b/i;
 
 const FREE_ITEM_PATTERNS = [
-  // "Free game from Epic"
-  /^\W*free /i,
+  // "Free game from Epic", but not the clothing brands
+  /^\W*free (?!people|assembly|country)/i,
   // "Dredge for free", "Dredge is now free"
   /\b(for|now|is|are|currently) free\b/i,
-  // "Dredge (PC) Free", "Dredge free to claim", "Dredge free at Epic Games"
-  /[ ([]free\W*($|[([@+]| (to|at|on|via) )/i,
+  // "Dredge (PC) Free", "Dredge - free at Epic Games", but not "Sulfate Free"
+  /([):–-] |[([])free\W*($|[([@+]| (at|on|via) )/i,
+  // "Dredge free to claim"
+  /\bfree to (claim|keep|download)\b/i,
 ];
-const FREE_SERVICE = /\bfree (\w+[ -])?(shipping|s&h|s\/h|delivery|pickup|returns)\b/gi;
+const FREE_SERVICE = /\bfree (\w+[ -]){0,3}(shipping|s&h|s\/h|delivery|pickup|returns)\b/gi;
 const CONDITIONAL_OFFER = /\b(buy|bogo|purchases?|orders?|spend|sale)\b|\d% off|\$\d+ off/i;
-const FREE_OF_INGREDIENT = /\b(sugar|gluten|bpa|fragrance|dairy|hands|tax|ad) free\b/gi;
 
 function isFreeItem(title: string): boolean {
-  const offer = title.replace(FREE_SERVICE, "").replace(FREE_OF_INGREDIENT, "");
+  const offer = title.replace(FREE_SERVICE, "");
   return (
     FREE_ITEM_PATTERNS.some((pattern) => pattern.test(offer)) && !CONDITIONAL_OFFER.test(offer)
   );
@@ -52,7 +53,7 @@ export function extractPrice(title: string): ExtractedPrice | null {
     findByRole("price") ??
     (SALE_WORDING.test(title) ? undefined : findByRole("startingPrice"));
 
-  if (!amount && !isFreeItem(title)) return null;
+  if (!amount && (roles.includes("threshold") || !isFreeItem(title))) return null;
   // An amount that follows "up to 70% off" is one example from a sale.
   if (amount && DISCOUNT_RANGE.test(title.slice(0, amount.start))) return null;
 

@@ -1,3 +1,6 @@
+/** Whitespace other than a single space. */
+export const IRREGULAR_WHITESPACE = /\s{2,}|[\t\n\r\u00a0]/g;
+
 const NON_ASCII = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f\ufe0f]/g;
 const APOSTROPHES_AND_HYPHENS = /['‘’\u2010\u2011-]/g;
@@ -24,5 +27,5 @@ export function splitNormalizedWords(text: string): string[] {
 }
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s{2,}|[\t\n\r\u00a0]/g, " ").trim();
+  return text.replace(IRREGULAR_WHITESPACE, " ").trim();
 }
