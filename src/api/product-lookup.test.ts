@@ -39,6 +39,7 @@ it.each(["Laptop", "$0.00 - Laptop"])("has no price for the title %j", async (ti
 
 it.each([
   ["0012345678905", "/?q=012345678905"],
+  ["0000096385074", "/?q=96385074"],
   ["5901234123457", "/?q=5901234123457"],
 ])("requests the code %s as %s", async (code, expectedUrl) => {
   const lookup = await createLookup((request, response) => response.end(buildRss([request.url])));

@@ -32,6 +32,7 @@ export class AppDatabase {
   /** Runs `task` alone, outside a transaction. */
   runTask<Result>(task: Task<Result>, { isBackground }: TaskOptions = {}): Promise<Result> {
     const priority = isBackground ? 0 : 1;
+    // There is no timeout; throwOnTimeout only removes void from the return type.
     return this.queue.add(() => task(this.connection), { priority, throwOnTimeout: true });
   }
 

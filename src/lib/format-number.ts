@@ -1,6 +1,6 @@
 import memoize from "lodash/memoize";
 
-import type { Currency } from "@/models/deal";
+import type { Currency, Deal } from "@/models/deal";
 import type { DeviceLocale } from "@/models/dependencies";
 
 const METERS_PER_MILE = 1609.344;
@@ -30,6 +30,15 @@ export function formatPriceCents(cents: number, currency: Currency, locale: Devi
   const region = REGIONS_BY_CURRENCY[currency];
   const symbol = region === locale.regionCode ? "$" : `${region}$`;
   return symbol + formatDecimal(cents / 100, cents % 100 === 0 ? 0 : 2);
+}
+
+export function formatDealPrice(
+  { priceCents, currency }: Deal,
+  locale: DeviceLocale,
+): string | null {
+  return priceCents === null || currency === null
+    ? null
+    : formatPriceCents(priceCents, currency, locale);
 }
 
 export function formatDiscount(priceCents: number, listPriceCents: number): string {

@@ -90,7 +90,7 @@ export async function createAppStores(
   const selection = new DealSelectionStore();
   const savedImages = new SavedImageStore(database, imageStorage, states);
   const fetcher = new SourceFetcher({ ...services, network, sources, deals, selection });
-  const refresh = new RefreshStore(fetcher, sources, network);
+  const refresh = new RefreshStore(fetcher, sources, deals, network);
 
   const stores = {
     settings,

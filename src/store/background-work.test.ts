@@ -15,7 +15,10 @@ afterEach(() => stopBackgroundWork());
 async function launchApp(connectionType: ConnectionType, wifiOnlyPrefetch = false) {
   const app = await createTestStores(
     { featured: ["kettle", "lamp"].map(buildItem), pool: ["rug"] },
-    [buildSource("featured"), buildSource("pool", { inFeatured: false })],
+    [
+      buildSource("featured", { searchUrl: "https://a.com/?q={query}" }),
+      buildSource("pool", { inFeatured: false }),
+    ],
   );
   const { networkMonitor, imageStorage } = app.dependencies;
   await app.settings.changeSettings({ wifiOnlyPrefetch });
@@ -39,6 +42,22 @@ it("refreshes on reconnecting", async () => {
   const { lists, changeConnection } = await launchApp("offline");
   await changeConnection("unmetered");
   expect(getTitles(lists.featured)).toEqual(["kettle", "lamp"]);
+});
+
+it("retries a source that could not connect when the connection type changes", async () => {
+  const { refresh, sources, feedClient, changeConnection } = await launchApp("unmetered");
+  feedClient.setFailure("featured", "network");
+  await refresh.refreshList("inFeatured");
+  feedClient.setItems("featured", []);
+  await changeConnection("cellular");
+  expect(sources.all[0]?.lastStatus).toBe("ok");
+});
+
+it("sends a search that was typed offline on reconnecting", async () => {
+  const { lists, feedClient, changeConnection } = await launchApp("offline");
+  await lists.featured.search.submitSearch("tv");
+  await changeConnection("unmetered");
+  expect(feedClient.requestedKeys).toContain("featured?tv");
 });
 
 it("prefetches the pool's images newest first", async () => {

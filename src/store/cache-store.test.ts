@@ -46,7 +46,7 @@ it("returns the freed pages to the file system", async () => {
 it("resets the fetch times", async () => {
   const { cache, refresh, lists } = await createUsedStores();
   await cache.clearCache();
-  await refresh.refreshUnfetchedSources();
+  await refresh.refillLists();
   expect(getTitles(lists.featured)).toEqual(["Saved kettle", "Read lamp"]);
 });
 

@@ -1,6 +1,7 @@
 import groupBy from "lodash/groupBy";
 import { makeAutoObservable, reaction } from "mobx";
 
+import { compareNewestFirst } from "@/domain/deal/group-duplicates";
 import { holdGroupOrder, selectGroups, type HeldGroups } from "@/domain/deal/select-groups";
 import type { Deal, DealGroup } from "@/models/deal";
 import type { FetchErrorReason } from "@/models/fetch-error";
@@ -25,7 +26,7 @@ interface DealListConfig {
   search: DealSearchStore;
 }
 
-/** One source's part in the current refresh or search. */
+/** The status and row count of one source in the current refresh or search. */
 export interface SourceProgress {
   source: Source;
   isPending: boolean;
@@ -182,11 +183,15 @@ export class DealListStore {
 
   /** Freezes the current rows. A list that is not fetched changes only by the user's own actions. */
   holdOrder(): void {
-    if (this.toggle) this.heldGroups = this.groups;
+    if (!this.toggle) return;
+    this.heldGroups = this.groups;
+    const dealIds = this.heldGroups.map(({ primary }) => primary.id);
+    this.context.deals.heldDealIdsByList.set(this.kind, dealIds);
   }
 
   releaseOrder(): void {
     this.heldGroups = null;
+    this.context.deals.heldDealIdsByList.delete(this.kind);
   }
 
   /** Pull to refresh: repeats the search, or fetches the list's sources. */
@@ -197,6 +202,9 @@ export class DealListStore {
 
   private groupDeals(deals: Deal[]): DealGroup[] {
     const { membersByDealId } = this.search.session ?? this.context.deals;
-    return selectGroups(deals, membersByDealId, this.context.sources.sortOrdersById);
+    const groups = selectGroups(deals, membersByDealId, this.context.sources.sortOrdersById);
+    if (this.search.session || !this.toggle) return groups;
+    // A row displays the age of its primary deal, which may not be the group's newest.
+    return groups.sort((left, right) => compareNewestFirst(left.primary, right.primary));
   }
 }

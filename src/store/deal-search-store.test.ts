@@ -26,6 +26,7 @@ describe("matching", () => {
     "Boots 50% off",
     "AT&T plan",
     "Great tent",
+    "M&M’s jar",
     "Café Wi-Fi",
     "Kohl’s sale",
   ];
@@ -36,6 +37,7 @@ describe("matching", () => {
     ["usb-c", "USB-C hub"],
     ["50%", "Boots 50% off"],
     ["at&t", "AT&T plan"],
+    ["m&m", "M&M’s jar"],
     ["  CAFE   wifi ", "Café Wi-Fi"],
     ["cafe\u0301", "Café Wi-Fi"],
     ["kohl's", "Kohl’s sale"],
@@ -63,6 +65,21 @@ describe("matching", () => {
       "Lamp",
       "Darts",
     ]);
+  });
+
+  it("ranks a group by its best match", async () => {
+    const link = "https://shop.example/1";
+    const titles = await searchTitles(
+      {
+        alpha: [
+          { title: "Cable", description: "For a TV" },
+          { title: "Panel", description: "A TV", link },
+        ],
+        pool: [{ title: "OLED TV", link }],
+      },
+      "tv",
+    );
+    expect(titles).toEqual(["Panel", "Cable"]);
   });
 
   it("ranks equal matches by recency", async () => {
@@ -149,7 +166,7 @@ describe("remote results", () => {
     expect(list.pendingSourceCount).toBe(1);
   });
 
-  it("merges them with cached matches without duplicates", async () => {
+  it("merges remote results with cached matches without duplicates", async () => {
     const titles = await searchTitles(
       { alpha: ["Cached TV"], "remote?tv": ["Cached TV", "Remote TV"] },
       "tv",
@@ -160,7 +177,7 @@ describe("remote results", () => {
   it.each([
     ["does not match", { title: "Lamp" }],
     ["is over 30 days old", { title: "Old TV", publishedAt: Date.now() - 31 * DAY_MS }],
-  ])("drops one that %s", async (_, item) => {
+  ])("drops a remote result that %s", async (_, item) => {
     expect(await searchTitles({ "remote?tv": [item] }, "tv")).toEqual([]);
   });
 
@@ -186,14 +203,14 @@ describe("remote results", () => {
     ]);
   });
 
-  it("drops those of a source that is then switched off", async () => {
+  it("drops the results of a source that is then switched off", async () => {
     const { lists, sources } = await createSearchStores({ "remote?tv": ["Remote TV"] });
     await lists.search.search.submitSearch("tv");
     await sources.setToggle("remote", "inSearch", false);
     expect(getTitles(lists.search)).toEqual([]);
   });
 
-  it("does not store one that is only read", async () => {
+  it("does not store a remote result that is only read", async () => {
     const { list, search, states, deals } = await createSearchStores({
       "remote?tv": ["Remote TV"],
     });
@@ -202,7 +219,7 @@ describe("remote results", () => {
     expect(deals.all).toEqual([]);
   });
 
-  it("stores a saved one with its preview", async () => {
+  it("stores a saved remote result with its preview", async () => {
     const item = { title: "Remote TV", description: "<p>OLED</p>" };
     const { list, search, savedDeals, deals } = await createSearchStores({ "remote?tv": [item] });
     await search.submitSearch("tv");

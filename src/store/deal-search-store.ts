@@ -1,4 +1,5 @@
 import debounce from "lodash/debounce";
+import noop from "lodash/noop";
 import { makeAutoObservable, runInAction } from "mobx";
 
 import { MIN_QUERY_LENGTH, shortenQuery } from "@/domain/search/search-query";
@@ -36,7 +37,8 @@ export class DealSearchStore {
       .filter(({ inFeatured, inSearch, searchUrl }) => inFeatured || inSearch || searchUrl).length;
   }
 
-  private get query(): string {
+  /** The typed query. The session's query can be a shortened form of it. */
+  get query(): string {
     return collapseWhitespace(this.text);
   }
 
@@ -57,7 +59,7 @@ export class DealSearchStore {
     if (query.length < MIN_QUERY_LENGTH) return;
 
     // lastSearchQuery is only a suggestion, so a failed write is ignored.
-    void Promise.allSettled([this.context.settings.changeSettings({ lastSearchQuery: query })]);
+    this.context.settings.changeSettings({ lastSearchQuery: query }).catch(noop);
     const session = await this.runSession(query, false);
     const shortenedQuery = shortenQuery(query);
     if (shortenedQuery && !session.isCancelled() && session.results.length === 0) {

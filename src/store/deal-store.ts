@@ -9,10 +9,13 @@ import {
   type MembersByDealId,
 } from "@/domain/deal/group-duplicates";
 import { POOL_CAPACITY, type Deal, type DealGroup } from "@/models/deal";
+import type { Source } from "@/models/source";
 
 /** Mirrors the list columns of the deals table. */
 export class DealStore {
   dealsById: ReadonlyMap<string, Deal>;
+  /** The rows that each list is holding on screen. Eviction skips them, so they can be saved whole. */
+  readonly heldDealIdsByList = new Map<string, string[]>();
 
   constructor(
     private readonly database: AppDatabase,
@@ -39,6 +42,12 @@ export class DealStore {
   getNewestDeals(sourceIds: string[]): Deal[] {
     const includedIds = new Set(sourceIds);
     return this.all.filter((deal) => includedIds.has(deal.sourceId)).slice(0, POOL_CAPACITY);
+  }
+
+  /** Returns the number of deals that the latest fetch of `source` added. */
+  countNewDeals({ id, lastFetchedAt }: Source): number {
+    return this.all.filter((deal) => deal.sourceId === id && deal.fetchedAt === lastFetchedAt)
+      .length;
   }
 
   findGroup(dealId: string): DealGroup | undefined {

@@ -42,6 +42,24 @@ it("keeps a selected deal, so that it is saved with its preview", async () => {
   expect(await deals.loadPreviews(savedDeals.all)).toMatchObject([{ previewHtml: "<p>Steel</p>" }]);
 });
 
+it("keeps a held row, so that it is saved with its preview", async () => {
+  const { deals, savedDeals, lists, oldGroup, fillPool } = await createStoresWithOldDeal();
+  lists.search.holdOrder();
+  await fillPool();
+  await savedDeals.saveGroups([oldGroup]);
+  expect(await deals.loadPreviews(savedDeals.all)).toMatchObject([{ previewHtml: "<p>Steel</p>" }]);
+});
+
+it("refills the pool after the source that filled it is switched off", async () => {
+  const { lists, refresh } = await createLoadedStores({
+    alpha: buildNumberedTitles("Deal", 1000),
+    beta: [OLD_ITEM],
+  });
+  await refresh.toggleSource("alpha", "inSearch", false);
+  await refresh.refillLists();
+  expect(getTitles(lists.search)).toEqual(["Old kettle"]);
+});
+
 it("saves a deal that was evicted while it was open", async () => {
   const { lists, savedDeals, oldGroup, fillPool } = await createStoresWithOldDeal();
   await fillPool();

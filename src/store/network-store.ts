@@ -8,7 +8,7 @@ export class NetworkStore {
   constructor(
     private readonly monitor: NetworkMonitor,
     private readonly settings: SettingsStore,
-    private connectionType: ConnectionType,
+    public connectionType: ConnectionType,
   ) {
     makeAutoObservable(this, undefined, { deep: false });
   }

@@ -105,6 +105,18 @@ describe("the 15-minute rule", () => {
   );
 });
 
+it("skips queued pool sources once the device is waiting for Wi-Fi", async () => {
+  const sources = buildNumberedTitles("source", 10).map((id) =>
+    buildSource(id, { inFeatured: false }),
+  );
+  const { refresh, settings, network, feedClient } = await createTestStores({}, sources);
+  await settings.changeSettings({ wifiOnlyPrefetch: true });
+  const refreshPromise = refresh.refreshStaleSources();
+  network.setConnectionType("cellular");
+  await refreshPromise;
+  expect(feedClient.requestedKeys).toHaveLength(6);
+});
+
 it("makes no request while offline", async () => {
   const { refresh, network, feedClient } = await createTestStores();
   network.setConnectionType("offline");

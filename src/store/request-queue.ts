@@ -11,6 +11,7 @@ export class RequestQueue {
   private readonly queue = new PQueue({ concurrency: MAX_CONCURRENT_FETCHES });
 
   addRequest<Result>(kind: RequestKind, request: () => Promise<Result>): Promise<Result> {
+    // There is no timeout; throwOnTimeout only removes void from the return type.
     return this.queue.add(request, { priority: PRIORITIES[kind], throwOnTimeout: true });
   }
 }

@@ -1,3 +1,4 @@
+import noop from "lodash/noop";
 import { runInAction } from "mobx";
 
 import type { AppDatabase } from "@/database/app-database";
@@ -29,14 +30,17 @@ interface SourceFetcherContext {
 export class SourceFetcher {
   constructor(private readonly context: SourceFetcherContext) {}
 
-  /** Never rejects: a failure is recorded in the source's status. */
-  async fetchSource(source: Source): Promise<void> {
-    const { feedClient, requestQueue, network, sources } = this.context;
+  /**
+   * Never rejects: a failure is recorded in the source's status.
+   * The request is skipped when `isStillRequired` returns false once a slot is free.
+   */
+  async fetchSource(source: Source, isStillRequired: () => boolean): Promise<void> {
+    const { feedClient, requestQueue, network } = this.context;
     let durationMs = 0;
 
     // Only the download occupies a slot, so parsing and writing never delay the next request.
     const downloadBody = async (): Promise<string | null> => {
-      if (network.isOffline || !sources.isInUse(source.id)) return null;
+      if (network.isOffline || !isStillRequired()) return null;
       const startedAt = Date.now();
       return feedClient.fetchFeed(source).finally(() => (durationMs = Date.now() - startedAt));
     };
@@ -59,11 +63,16 @@ export class SourceFetcher {
   }
 
   async evictDeals(): Promise<void> {
-    const { database, deals, selection } = this.context;
+    const { database, deals } = this.context;
     const evictedIds = await database.runTask((connection) =>
-      evictOldestDeals(connection, selection.dealIds),
+      evictOldestDeals(connection, this.getProtectedDealIds()),
     );
     deals.applyChanges([], evictedIds);
+  }
+
+  private getProtectedDealIds(): string[] {
+    const { selection, deals } = this.context;
+    return [selection.dealIds, ...deals.heldDealIdsByList.values()].flat();
   }
 
   private async commitDeals(
@@ -71,7 +80,7 @@ export class SourceFetcher {
     parsedDeals: Deal[],
     status: SourceFetchStatus,
   ): Promise<void> {
-    const { database, deals, sources, selection } = this.context;
+    const { database, deals, sources } = this.context;
     const changes = await database
       .runTransaction(
         async (connection) => {
@@ -79,7 +88,7 @@ export class SourceFetcher {
           await updateSourceStatus(connection, [sourceId], status);
           return {
             writtenDeals: await upsertDeals(connection, parsedDeals),
-            evictedIds: await evictOldestDeals(connection, selection.dealIds),
+            evictedIds: await evictOldestDeals(connection, this.getProtectedDealIds()),
           };
         },
         { isBackground: true },
@@ -110,9 +119,9 @@ export class SourceFetcher {
       ...(reason === "network" ? {} : attempt),
     };
     // The error is displayed even when the database is what failed.
-    await Promise.allSettled([
-      database.runTask((connection) => updateSourceStatus(connection, [sourceId], status)),
-    ]);
+    await database
+      .runTask((connection) => updateSourceStatus(connection, [sourceId], status))
+      .catch(noop);
     sources.applyChanges(sourceId, status);
   }
 }

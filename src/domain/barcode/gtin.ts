@@ -26,7 +26,8 @@ export function expandUpcE(digits: string): string | null {
   return `${digits[0]}${expandedPayload}${digits[7]}`;
 }
 
-/** Returns the 12-digit UPC-A form of a 13-digit code when there is one. */
+/** Returns the printed form of a 13-digit code: its EAN-8 or UPC-A form when it has one. */
 export function shortenGtin(gtin: string): string {
-  return gtin.length === GTIN_LENGTH && gtin.startsWith("0") ? gtin.slice(1) : gtin;
+  if (gtin.startsWith("00000")) return gtin.slice(-8);
+  return gtin.startsWith("0") ? gtin.slice(-12) : gtin;
 }

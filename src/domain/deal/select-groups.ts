@@ -3,7 +3,7 @@ import type { Deal, DealGroup } from "@/models/deal";
 import type { MembersByDealId } from "./group-duplicates";
 
 /**
- * Returns one group for each set of duplicates in `deals`, in the order of `deals`.
+ * Returns one group for each set of duplicates in `deals`, ordered by first occurrence.
  * The primary is the deal in `deals` whose source has the lowest sortOrder.
  */
 export function selectGroups(
@@ -12,19 +12,16 @@ export function selectGroups(
   sortOrdersBySourceId: ReadonlyMap<string, number>,
 ): DealGroup[] {
   const getSortOrder = (deal: Deal): number => sortOrdersBySourceId.get(deal.sourceId) ?? Infinity;
-  const candidates = deals.map((deal) => ({
-    primary: deal,
-    members: membersByDealId.get(deal.id) ?? [deal],
-  }));
 
   const primariesByMembers = new Map<Deal[], Deal>();
-  for (const { primary, members } of candidates) {
-    const current = primariesByMembers.get(members);
-    if (!current || getSortOrder(primary) < getSortOrder(current)) {
-      primariesByMembers.set(members, primary);
+  for (const deal of deals) {
+    const members = membersByDealId.get(deal.id) ?? [deal];
+    const primary = primariesByMembers.get(members);
+    if (!primary || getSortOrder(deal) < getSortOrder(primary)) {
+      primariesByMembers.set(members, deal);
     }
   }
-  return candidates.filter(({ primary, members }) => primariesByMembers.get(members) === primary);
+  return Array.from(primariesByMembers, ([members, primary]) => ({ primary, members }));
 }
 
 export interface HeldGroups {

@@ -18,7 +18,9 @@ function getFieldIndex(searchText: string, offset: number): number {
 
 function rankTerm(searchText: string, term: string): number | null {
   // A term of several words ("at&t" is "at t") would match "great tv" as a substring.
-  const patterns = term.includes(" ") ? [` ${term} `] : [` ${term} `, ` ${term}`, term];
+  const patterns = term.includes(" ")
+    ? [` ${term} `, ` ${term}s `]
+    : [` ${term} `, ` ${term}`, term];
   for (const [patternIndex, pattern] of patterns.entries()) {
     const offset = searchText.indexOf(pattern);
     if (offset !== -1) return patternIndex * FIELD_COUNT + getFieldIndex(searchText, offset);

@@ -37,7 +37,7 @@ export const DealListScreen = observer(function DealListScreen({
 
   useFocusEffect(
     useCallback(() => {
-      if (list.toggle) void refresh.refreshUnfetchedSources();
+      if (list.toggle) void refresh.refillLists();
       return selection.endSelection;
     }, [list, refresh, selection]),
   );

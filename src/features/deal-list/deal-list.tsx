@@ -79,6 +79,7 @@ export const DealList = observer(function DealList({ list, Row }: DealListProps)
 
   function showNewDeals(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    // Replaces the held rows with the current ones, which also works during a selection.
     list.holdOrder();
   }
 

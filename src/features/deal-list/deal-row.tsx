@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "@/components/icon";
-import { formatPriceCents } from "@/lib/format-number";
+import { formatDealPrice } from "@/lib/format-number";
 import { formatRelativeTime } from "@/lib/format-time";
 import type { Deal, DealGroup, DisplayState } from "@/models/deal";
 import type { DeviceLocale } from "@/models/dependencies";
@@ -17,8 +17,8 @@ import { useDealActions } from "./use-deal-actions";
 const PRESS_ANIMATION = { scale: { value: 0.98, ignoreScaleCoefficient: true } };
 
 function describeDeal(deal: Deal, state: DisplayState, now: number, locale: DeviceLocale): string {
-  const { shortTitle, priceCents, currency, merchant, sourceName, publishedAt } = deal;
-  const price = priceCents !== null && currency && formatPriceCents(priceCents, currency, locale);
+  const { shortTitle, merchant, sourceName, publishedAt } = deal;
+  const price = formatDealPrice(deal, locale);
   const age = formatRelativeTime(publishedAt, now);
   return [shortTitle, price, merchant, sourceName, age, state].filter(Boolean).join(", ");
 }

@@ -37,7 +37,7 @@ function describeEmptySearch(
       description: "Try fewer words, or look beyond what you’ve saved.",
       action: {
         label: "Search all sources",
-        onPress: () => searchAllSources(stores, session.query),
+        onPress: () => searchAllSources(stores, list.search.query),
       },
     };
   }
@@ -48,7 +48,7 @@ function describeEmptySearch(
     icon: "search-outline",
     title: `No deals for “${session.query}”`,
     description: `${scope} Try fewer words, or check what it sells for.`,
-    action: { label: "Check prices", onPress: () => checkPrices(stores, session.query) },
+    action: { label: "Check prices", onPress: () => checkPrices(stores, list.search.query) },
   };
 }
 

@@ -18,7 +18,7 @@ interface SourceStatusRowProps extends SourceProgress {
 }
 
 const SourceStatusRow = observer(function SourceStatusRow({
-  source: { id, name, lastFetchedAt },
+  source,
   isPending,
   errorReason,
   groupCount,
@@ -26,6 +26,7 @@ const SourceStatusRow = observer(function SourceStatusRow({
 }: SourceStatusRowProps): ReactNode {
   const { clock, deals } = useAppStores();
   const { locale } = useAppDependencies();
+  const { id, name, lastFetchedAt } = source;
 
   if (isPending) {
     return (
@@ -58,9 +59,7 @@ const SourceStatusRow = observer(function SourceStatusRow({
   if (!lastFetchedAt)
     return <PreferenceRow icon="time-outline" title={name} description="Not fetched yet" />;
 
-  const newDealCount = deals.all.filter(
-    (deal) => deal.sourceId === id && deal.fetchedAt === lastFetchedAt,
-  ).length;
+  const newDealCount = deals.countNewDeals(source);
   return (
     <PreferenceRow
       {...successProps}

@@ -64,7 +64,7 @@ describe("rows", () => {
 });
 
 describe("arrivals", () => {
-  it("lists them at once while the list is at the top", async () => {
+  it("lists new deals at once while the list is at the top", async () => {
     await publishLamp(await renderWithDeals({ alpha: ["Kettle"] }));
     expect(getRowTitles()).toEqual(["Kettle", "Lamp"]);
   });
@@ -73,7 +73,7 @@ describe("arrivals", () => {
     ["scrolled down", () => scrollList(50)],
     ["touching", () => fireEvent(screen.getByTestId("deal-list"), "touchStart")],
     ["selecting", () => selectDeals("Kettle")],
-  ])("holds them back while the user is %s", async (_, interact) => {
+  ])("holds new deals back while the user is %s", async (_, interact) => {
     const dependencies = await renderWithDeals({ alpha: ["Kettle"] });
     await interact();
     await publishLamp(dependencies);

@@ -89,7 +89,7 @@ export const ScanScreen = observer(function ScanScreen(): ReactNode {
     inputRef.current?.focus();
   }
 
-  /** On a short screen the result would otherwise appear below the fold. */
+  /** In a short window, resultTop would otherwise be outside the viewport. */
   function revealResult(resultTop: number): void {
     scrollViewRef.current?.scrollTo({
       y: Math.max(resultTop + MIN_HEIGHT_BESIDE_CAMERA - height, 0),

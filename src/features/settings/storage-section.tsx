@@ -11,7 +11,7 @@ import { useAppStores } from "@/store/app-context";
 
 import { ClearCacheDialog } from "./clear-cache-dialog";
 
-/** Waits out a burst of changes, because each measurement reads the whole cache directory. */
+/** Debounces changes of dealCount, because each measurement reads the whole cache directory. */
 const MEASURE_DELAY_MS = 200;
 
 export const StorageSection = observer(function StorageSection(): ReactNode {

@@ -13,9 +13,9 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Keeps the splash screen up until the fonts and the stored data are loaded. */
 export function AppShell(): ReactNode {
-  const hasFonts = useAppFonts();
+  const isFontLoadingFinished = useAppFonts();
   const startup = useAppStartup();
-  const isLoading = !hasFonts || startup.status === "loading";
+  const isLoading = !isFontLoadingFinished || startup.status === "loading";
 
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();

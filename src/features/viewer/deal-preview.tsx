@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { observer } from "mobx-react-lite";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
@@ -9,7 +8,7 @@ import { PriceLine } from "@/components/price-line";
 import { ProductImage } from "@/components/product-image";
 import { StateCard } from "@/components/state-message";
 import { DealByline } from "@/features/deal-list/deal-byline";
-import { formatPriceCents } from "@/lib/format-number";
+import { formatDealPrice } from "@/lib/format-number";
 import { joinDetails } from "@/lib/format-text";
 import { formatRelativeTime } from "@/lib/format-time";
 import type { Deal, DealGroup } from "@/models/deal";
@@ -21,22 +20,19 @@ interface DealPreviewProps {
   group: DealGroup;
   onShowDeal: (deal: Deal) => void;
   onShowFullView: () => void;
+  onFindStores: () => void;
 }
 
 export const DealPreview = observer(function DealPreview({
   group,
   onShowDeal,
   onShowFullView,
+  onFindStores,
 }: DealPreviewProps): ReactNode {
   const { clock, network, savedImages } = useAppStores();
   const { locale } = useAppDependencies();
   const deal = group.primary;
   const otherDeals = group.members.filter(({ id }) => id !== deal.id);
-
-  function describePost({ priceCents, currency, publishedAt }: Deal): string {
-    const price = priceCents !== null && currency && formatPriceCents(priceCents, currency, locale);
-    return joinDetails(price, formatRelativeTime(publishedAt, clock.now));
-  }
 
   return (
     <ScrollView
@@ -76,16 +72,7 @@ export const DealPreview = observer(function DealPreview({
       )}
 
       <PreferenceGroup>
-        <PreferenceRow
-          icon="location-outline"
-          title="Find nearby stores"
-          onPress={() =>
-            router.navigate({
-              pathname: "/nearby",
-              params: { query: deal.merchant ?? deal.shortTitle },
-            })
-          }
-        />
+        <PreferenceRow icon="location-outline" title="Find nearby stores" onPress={onFindStores} />
       </PreferenceGroup>
 
       {otherDeals.length > 0 && (
@@ -95,7 +82,10 @@ export const DealPreview = observer(function DealPreview({
               key={otherDeal.id}
               icon="newspaper-outline"
               title={otherDeal.sourceName}
-              description={describePost(otherDeal)}
+              description={joinDetails(
+                formatDealPrice(otherDeal, locale),
+                formatRelativeTime(otherDeal.publishedAt, clock.now),
+              )}
               onPress={() => onShowDeal(otherDeal)}
             />
           ))}

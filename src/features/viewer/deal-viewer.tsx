@@ -1,3 +1,5 @@
+import { router } from "expo-router";
+import { cn } from "heroui-native/utils";
 import { observer } from "mobx-react-lite";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -46,6 +48,10 @@ export const DealViewer = observer(function DealViewer({
   );
   const isSaved = states.getDisplayState(group) === "saved";
 
+  function findStores(): void {
+    router.navigate({ pathname: "/nearby", params: { query: deal.merchant ?? deal.shortTitle } });
+  }
+
   function shareDeal(): void {
     reportFailure(
       systemActions.shareText(`${deal.title}\n${deal.url}`),
@@ -55,16 +61,31 @@ export const DealViewer = observer(function DealViewer({
 
   return (
     <View testID="deal-viewer" className="flex-1">
-      <View className="min-h-13 w-full max-w-170 flex-row items-center justify-between self-center px-3">
-        {isPane ? <View className="w-9" /> : <NavigateBackButton />}
+      <View className="min-h-13 w-full max-w-170 flex-row items-center gap-1.5 self-center px-3">
+        <View className="min-w-9 flex-1">{!isPane && <NavigateBackButton />}</View>
         <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
-        <HeaderIconButton icon="share-outline" label="Share" onPress={shareDeal} />
+        <View
+          className={cn(
+            "flex-1 flex-row justify-end gap-1.5",
+            mode === "fullView" && "min-w-[78px]",
+          )}
+        >
+          {mode === "fullView" && (
+            <HeaderIconButton
+              icon="location-outline"
+              label="Find nearby stores"
+              onPress={findStores}
+            />
+          )}
+          <HeaderIconButton icon="share-outline" label="Share" onPress={shareDeal} />
+        </View>
       </View>
       {mode === "preview" ? (
         <DealPreview
           key={deal.id}
           group={group}
           onShowDeal={showDeal}
+          onFindStores={findStores}
           onShowFullView={() => setMode("fullView")}
         />
       ) : (

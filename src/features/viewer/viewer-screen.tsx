@@ -13,12 +13,12 @@ import { DealViewer } from "./deal-viewer";
 
 /** A remote search result is not stored, so only the list that opened it has it. */
 function findOpenedGroup({ lists, deals }: AppStores, dealId: string): DealGroup | undefined {
-  const openedGroups = Object.values(lists).map(({ openedGroup }) => openedGroup);
-  return (
-    deals.findGroup(dealId) ??
-    openedGroups.find((group) => group?.primary.id === dealId) ??
-    undefined
-  );
+  const storedGroup = deals.findGroup(dealId);
+  const openedGroup = Object.values(lists)
+    .map((list) => list.openedGroup)
+    .find((group) => group?.primary.id === dealId);
+  if (!openedGroup) return storedGroup;
+  return { ...openedGroup, primary: storedGroup?.primary ?? openedGroup.primary };
 }
 
 export const ViewerScreen = observer(function ViewerScreen(): ReactNode {
