@@ -17,6 +17,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Without it, "Save to Photos" on an image in the web view crashes the app.
+      NSPhotoLibraryAddUsageDescription:
+        "Salewire adds a picture to your photos when you save it from a page.",
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -20,6 +20,7 @@ const EXPECTED_IOS_USAGE_KEYS = [
   // Added by expo-dev-client, whose build phase removes it from release builds.
   "NSLocalNetworkUsageDescription",
   "NSLocationWhenInUseUsageDescription",
+  "NSPhotoLibraryAddUsageDescription",
 ];
 
 function checkBundle(platform: string): void {

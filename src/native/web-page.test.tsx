@@ -35,6 +35,11 @@ it.each([
   expect(getWebView().props.onShouldStartLoadWithRequest({ url })).toBe(expectedAnswer);
 });
 
+it("follows an http link over https", () => {
+  expect(getWebView().props.onShouldStartLoadWithRequest({ url: "http://a.com/next" })).toBe(false);
+  expect(injectJavaScript).toHaveBeenCalledWith(expect.stringContaining('"https://a.com/next"'));
+});
+
 it("opens a new-window link in the same view, as a string literal", () => {
   getWebView().props.onOpenWindow({ nativeEvent: { targetUrl: 'https://a.com/");alert(1)' } });
   expect(injectJavaScript).toHaveBeenCalledWith(
