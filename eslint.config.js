@@ -82,4 +82,8 @@ module.exports = defineConfig([
       "no-restricted-properties": ["error", ...missingInHermes],
     },
   },
+  {
+    files: ["index.tsx"],
+    rules: { "@typescript-eslint/no-require-imports": ["error", { allow: ["camera-scanner$"] }] },
+  },
 ]);

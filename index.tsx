@@ -9,7 +9,6 @@ import { AppRoot } from "@/app-root";
 import { PRODUCT_SEARCH_URL } from "@/data/marketplaces";
 import { BUILT_IN_SOURCES } from "@/data/sources";
 import type { AppDependencies } from "@/models/dependencies";
-import { cameraScanner } from "@/native/camera-scanner";
 import { getDeviceLocale, getSystemColorScheme } from "@/native/device-settings";
 import { deviceImageStorage } from "@/native/image-storage";
 import { deviceLocationProvider } from "@/native/location-provider";
@@ -32,7 +31,10 @@ const dependencies: AppDependencies = {
   locale: getDeviceLocale(),
   systemColorScheme: getSystemColorScheme(),
   locationProvider: deviceLocationProvider,
-  scanner: cameraScanner,
+  // vision-camera caches the device list on import, and at launch Android's list can still be empty.
+  get scanner() {
+    return require("@/native/camera-scanner").cameraScanner;
+  },
   WebPage: EmbeddedWebPage,
   StoreMap: isNativeMapAvailable() ? NativeStoreMap : undefined,
 };

@@ -1,4 +1,4 @@
-import { render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { Camera, useCameraDevice } from "react-native-vision-camera";
 
 import { cameraScanner } from "./camera-scanner";
@@ -43,10 +43,26 @@ it("reports a code once while it stays in view", () => {
   expect(onScan.mock.calls).toEqual([[EAN_13]]);
 });
 
-it("reports two codes in view once each", () => {
+it("reports two barcodes in view once each", () => {
+  const { onScan } = renderViewfinder();
+  emitFrames(100, [EAN_13, { type: "ean-13", value: "5901234123457" }]);
+  expect(onScan).toHaveBeenCalledTimes(2);
+});
+
+it("ignores a QR code beside a barcode", () => {
   const { onScan } = renderViewfinder();
   emitFrames(100, [EAN_13, { type: "qr", value: "text" }]);
-  expect(onScan).toHaveBeenCalledTimes(2);
+  expect(onScan.mock.calls).toEqual([[EAN_13]]);
+});
+
+it.each([
+  ["before", 1],
+  ["after", 0],
+])("reports an error %s the camera starts %i times", (moment, expectedCount) => {
+  const { onUnavailable } = renderViewfinder();
+  if (moment === "after") act(() => screen.UNSAFE_getByType(Camera).props.onStarted());
+  screen.UNSAFE_getByType(Camera).props.onError?.(new Error("Test camera error"));
+  expect(onUnavailable).toHaveBeenCalledTimes(expectedCount);
 });
 
 it("reports a code again after it has left the view", () => {

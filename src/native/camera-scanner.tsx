@@ -1,10 +1,20 @@
-import { useEffect, useRef, type ReactNode } from "react";
-import { Camera, useCameraDevice, useCodeScanner, type Code } from "react-native-vision-camera";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import {
+  Camera,
+  useCameraDevice,
+  useCodeScanner,
+  type Code,
+  type DeviceFilter,
+} from "react-native-vision-camera";
 
 import { CODE_TYPES, type ScannedCode, type Scanner, type ViewfinderProps } from "@/models/scanner";
 
 /** A code is reported again only after it has been out of view for this long. */
 const RESCAN_INTERVAL_MS = 2000;
+/** A multi-lens device switches to its ultra-wide lens to focus on a close barcode. */
+const DEVICE_FILTER: DeviceFilter = {
+  physicalDevices: ["ultra-wide-angle-camera", "wide-angle-camera"],
+};
 
 function readCode({ type, value }: Code): ScannedCode | null {
   // Despite the library's types, iOS reports UPC-E as "upce".
@@ -19,7 +29,9 @@ function CameraViewfinder({
   onScan,
   onUnavailable,
 }: ViewfinderProps): ReactNode {
-  const device = useCameraDevice("back");
+  const device = useCameraDevice("back", DEVICE_FILTER);
+  const [hasStarted, setHasStarted] = useState(false);
+  const barcodeSeenAt = useRef(-Infinity);
   const lastSeenAtByValue = useRef(new Map<string, number>());
 
   const codeScanner = useCodeScanner({
@@ -30,7 +42,11 @@ function CameraViewfinder({
       for (const code of codes.flatMap((frameCode) => readCode(frameCode) ?? [])) {
         const lastSeenAt = lastSeenAtByValue.current.get(code.value) ?? -Infinity;
         lastSeenAtByValue.current.set(code.value, now);
-        if (now - lastSeenAt > RESCAN_INTERVAL_MS) onScan(code);
+        if (code.type !== "qr") barcodeSeenAt.current = now;
+        // A QR code on the same package must not replace the barcode's result.
+        const isBesideBarcode =
+          code.type === "qr" && now - barcodeSeenAt.current <= RESCAN_INTERVAL_MS;
+        if (now - lastSeenAt > RESCAN_INTERVAL_MS && !isBesideBarcode) onScan(code);
       }
     },
   });
@@ -46,7 +62,10 @@ function CameraViewfinder({
       isActive={isActive}
       torch={isTorchOn && device.hasTorch ? "on" : "off"}
       codeScanner={codeScanner}
-      onError={onUnavailable}
+      zoom={device.neutralZoom}
+      onStarted={() => setHasStarted(true)}
+      // The library recovers by itself from errors in a running session.
+      onError={hasStarted ? undefined : onUnavailable}
       // Android's default surface view ignores the rounded corners of its parent.
       androidPreviewViewType="texture-view"
       style={{ flex: 1 }}

@@ -10,8 +10,13 @@ function getSavedFile(fileName: string): File {
   return new File(Paths.document, SAVED_IMAGE_DIRECTORY, fileName);
 }
 
+/** On Android, prefetch decodes an image at full size even when it is already cached. */
+async function ensureCached(url: string): Promise<boolean> {
+  return (await Image.getCachePathAsync(url)) !== null || Image.prefetch(url, "disk");
+}
+
 export const deviceImageStorage: ImageStorage = {
-  prefetchImage: (url) => Image.prefetch(url, "disk").catch(() => false),
+  prefetchImage: (url) => ensureCached(url).catch(() => false),
 
   getCacheSizeBytes: () => Paths.cache.size ?? 0,
 

@@ -1,6 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { openSettings, openURL } from "expo-linking";
 import { openBrowserAsync } from "expo-web-browser";
+import noop from "lodash/noop";
 import { Appearance, Share } from "react-native";
 
 import type { SystemActions } from "@/models/dependencies";
@@ -18,6 +19,6 @@ export const deviceSystemActions: SystemActions = {
   },
   openSettings,
   // It rejects on a device without haptics.
-  playHaptic: () => void Promise.allSettled([impactAsync(ImpactFeedbackStyle.Light)]),
+  playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(noop),
   setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
 };
