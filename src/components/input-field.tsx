@@ -11,6 +11,8 @@ import {
 import { Pressable, TextInput, View, type TextInputProps } from "react-native";
 import { withUniwind } from "uniwind";
 
+import { useAnnouncement } from "@/lib/use-announcement";
+
 import { AppText } from "./app-text";
 import { Icon, type GlyphName } from "./icon";
 
@@ -50,6 +52,7 @@ export function InputField({
 }: InputFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const [mutedColor, accentColor] = useThemeColor(["muted", "accent"]);
+  useAnnouncement(hint);
   const Input = isInSheet ? SheetTextInput : TextInput;
 
   function changeFocus(hasFocus: boolean): void {
@@ -79,7 +82,7 @@ export function InputField({
         {...inputProps}
       />
       {hint && (
-        <AppText aria-live="polite" variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
+        <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
           {hint}
         </AppText>
       )}

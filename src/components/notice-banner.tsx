@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAnnouncement } from "@/lib/use-announcement";
+
 import { AppText } from "./app-text";
 import { Icon, type GlyphName } from "./icon";
 
@@ -10,11 +12,9 @@ interface NoticeBannerProps {
 }
 
 export function NoticeBanner({ icon, message }: NoticeBannerProps): ReactNode {
+  useAnnouncement(message);
   return (
-    <View
-      aria-live="polite"
-      className="mx-3 mt-2 min-h-9 flex-row items-center gap-2 rounded-lg bg-surface-secondary px-3 py-1.5"
-    >
+    <View className="mx-3 mt-2 min-h-9 flex-row items-center gap-2 rounded-lg bg-surface-secondary px-3 py-1.5">
       <Icon name={icon} size={16} tone="default" />
       <AppText variant="chip" className="flex-1">
         {message}

@@ -13,6 +13,8 @@ export function TextButton({ label, onPress, tone = "accent" }: TextButtonProps)
   return (
     <Pressable
       role="button"
+      // A toast's swipe handler would otherwise take over a tap that moves 2 dp.
+      cancelable={false}
       onPress={() => onPress()}
       className="min-h-11 justify-center px-2 active:opacity-60"
     >

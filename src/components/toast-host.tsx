@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
@@ -59,13 +60,16 @@ function renderNotice({
 const TOAST_CONFIG: ToastConfig = { notice: renderNotice };
 
 export function ToastHost(): ReactNode {
-  const bottomOffset = useBottomPadding() + BAR_CLEARANCE;
+  // The library's own keyboard avoidance works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const bottomOffset = useBottomPadding() + Math.max(BAR_CLEARANCE, keyboardHeight);
   const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
   return (
     <Toast
       config={TOAST_CONFIG}
       type="notice"
       position="bottom"
+      avoidKeyboard={false}
       bottomOffset={bottomOffset}
       animationConfig={{ type: "timing", duration }}
     />

@@ -1,12 +1,13 @@
 import { observer } from "mobx-react-lite";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { Keyboard, View } from "react-native";
 
 import { ActionButton } from "@/components/action-button";
 import { AppText } from "@/components/app-text";
 import { BottomBar } from "@/components/bottom-bar";
 import { HeaderButton, HeaderIconButton } from "@/components/header-buttons";
 import { formatDecimal } from "@/lib/format-number";
+import { useAnnouncement } from "@/lib/use-announcement";
 import { useHardwareBack } from "@/lib/use-hardware-back";
 import { useAppStores } from "@/store/app-context";
 import type { DealListStore } from "@/store/deal-list-store";
@@ -21,14 +22,18 @@ export const SelectionHeader = observer(function SelectionHeader({
 }): ReactNode {
   const { selection } = useAppStores();
   useHardwareBack(true, selection.endSelection);
+  // The keyboard would cover SelectionActionBar.
+  useEffect(() => Keyboard.dismiss(), []);
+  const title = `${formatDecimal(selection.groups.length)} selected`;
+  useAnnouncement(title);
   const { groups } = list.rows;
   const isAllSelected = groups.length > 0 && groups.every(selection.isSelected);
 
   return (
     <View className="min-h-13 flex-row items-center gap-2 px-3">
       <HeaderIconButton icon="close" label="Cancel selection" onPress={selection.endSelection} />
-      <AppText role="heading" aria-live="polite" variant="title" className="flex-1 font-bold">
-        {formatDecimal(selection.groups.length)} selected
+      <AppText role="heading" variant="title" className="flex-1 font-bold">
+        {title}
       </AppText>
       <HeaderButton
         label={isAllSelected ? "Deselect all" : "Select all"}

@@ -5,8 +5,8 @@ import type { ReactNode } from "react";
 
 import { ActionButton } from "@/components/action-button";
 import { AppText } from "@/components/app-text";
-import { SheetLayout } from "@/components/modal-sheet";
 import { PreferenceGroup, PreferenceRow } from "@/components/preference-group";
+import { SheetLayout } from "@/components/sheet-layout";
 import { formatQuantity } from "@/lib/format-number";
 import { ERROR_REASON_LABELS, joinDetails } from "@/lib/format-text";
 import { formatClockTime, formatRelativeTime } from "@/lib/format-time";

@@ -13,6 +13,7 @@ import { searchAllSources } from "@/features/deal-list/query-navigation";
 import { useSystemLinks } from "@/features/viewer/use-system-links";
 import { formatQuantity } from "@/lib/format-number";
 import { ERROR_REASON_LABELS } from "@/lib/format-text";
+import { useAnnouncement } from "@/lib/use-announcement";
 import { useAppDependencies, useAppStores } from "@/store/app-context";
 
 import { ProductCard } from "./product-card";
@@ -51,6 +52,7 @@ export const LookupResults = observer(function LookupResults({
   const { outcome, retryLookup } = stores.scan;
   const subject = query.isCode ? query.text : `“${query.text}”`;
   const retryAction = { label: "Try again", onPress: () => void retryLookup() };
+  useAnnouncement(outcome.status === "finished" ? outcome.products[0]?.title : undefined);
 
   if (outcome.status === "pending") {
     return (

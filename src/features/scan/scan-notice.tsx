@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { ActionButton, type ActionButtonProps } from "@/components/action-button";
 import { AppText } from "@/components/app-text";
 import { Icon, type GlyphName } from "@/components/icon";
+import { useAnnouncement } from "@/lib/use-announcement";
 
 interface ScanNoticeProps {
   icon: GlyphName;
@@ -21,8 +22,9 @@ export function ScanNotice({
   action,
   isError = false,
 }: ScanNoticeProps): ReactNode {
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" className="gap-3 rounded-xl bg-surface p-3">
+    <View className="gap-3 rounded-xl bg-surface p-3">
       <View className="flex-row items-center gap-3">
         <View className="size-14 items-center justify-center rounded-lg bg-surface-secondary">
           <Icon name={icon} size={26} tone={isError ? "danger" : "muted"} />

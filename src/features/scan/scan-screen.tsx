@@ -7,69 +7,15 @@ import { InputField } from "@/components/input-field";
 import { PreferenceGroup, PreferenceRow } from "@/components/preference-group";
 import { ScreenFrame } from "@/components/screen-frame";
 import { TabHeader } from "@/components/screen-headers";
-import type { ScanInput } from "@/domain/barcode/interpret-input";
-import { getDisplayHost } from "@/domain/url/http-url";
-import { searchAllSources } from "@/features/deal-list/query-navigation";
-import { useSystemLinks } from "@/features/viewer/use-system-links";
 import type { ScannedCode } from "@/models/scanner";
 import { useAppDependencies, useAppStores } from "@/store/app-context";
 
 import { CameraPanel } from "./camera-panel";
+import { InputNotice } from "./input-notice";
 import { LookupResults } from "./lookup-results";
-import { ScanNotice } from "./scan-notice";
 
 /** The header, field and tab bar, plus one product card. */
 const MIN_HEIGHT_BESIDE_CAMERA = 400;
-
-interface InputNoticeProps {
-  input: ScanInput;
-  onTypeName: () => void;
-}
-
-function InputNotice({ input, onTypeName }: InputNoticeProps): ReactNode {
-  const stores = useAppStores();
-  const { openUrl } = useSystemLinks();
-
-  switch (input.kind) {
-    case "product":
-      return null;
-    case "invalidCode":
-      return (
-        <ScanNotice
-          isError
-          icon="barcode-outline"
-          title="Couldn't read code, try again"
-          description="Hold steady, or check the digits."
-          action={{ label: "Search by name", variant: "secondary", onPress: onTypeName }}
-        />
-      );
-    case "link":
-      return (
-        <ScanNotice
-          icon="link-outline"
-          title={getDisplayHost(input.url)}
-          description={input.url}
-          action={{
-            label: "Open",
-            trailingIcon: "open-outline",
-            onPress: () => openUrl(input.url),
-          }}
-        />
-      );
-    case "text":
-      return (
-        <ScanNotice
-          icon="qr-code-outline"
-          title="QR code text"
-          description={input.text}
-          action={{
-            label: "Search deals for this",
-            onPress: () => searchAllSources(stores, input.text),
-          }}
-        />
-      );
-  }
-}
 
 export const ScanScreen = observer(function ScanScreen(): ReactNode {
   const { scan } = useAppStores();

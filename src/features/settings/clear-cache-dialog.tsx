@@ -17,7 +17,7 @@ export function ClearCacheDialog({
 }: ClearCacheDialogProps): ReactNode {
   return (
     <Dialog isOpen={isOpen} onOpenChange={onCancel}>
-      <Dialog.Portal>
+      <Dialog.Portal unstable_accessibilityContainerViewIsModal>
         <Dialog.Overlay />
         <Dialog.Content isSwipeable={false} className="w-full max-w-100 gap-2 self-center">
           <Dialog.Title className="font-semibold">Clear the cache?</Dialog.Title>
