@@ -49,7 +49,6 @@ const ROLE_RULES: RoleRule[] = [
   // "under $15", "$170-$370"
   { role: "bound", before: /\b(under|below|less than|up to|as much as)$|\$[\d,.]+( to|[-–])$/ },
   { role: "bound", after: /^[-–]\$?\d|^ to \$|^ (or|and|&) (less|under|up)\b|^ deals\b/ },
-
   // "just $5 each" is the price of one item; "($0.66 per bar)" is a share of the price.
   { role: "price", before: /(?<!from )\b(just|only)$/ },
   { role: "unitPrice", after: /^ ?(each|ea\b|per\b(?! person)|a pop|apiece|\/ ?[a-z])/ },
@@ -59,9 +58,11 @@ const ROLE_RULES: RoleRule[] = [
   // "+ $20 GC", "$6 shipping"
   { role: "addition", before: /( \+|\b(plus|incl\.?|including|bonus|free))$/ },
   { role: "addition", after: /^ (flat.rate )?(shipping|s&h|s\/h|fee)\b(?! is)/ },
-  // "$30 after store cash" is a price; "$40 cinema gift card" is a face value.
+  // "$30 after store cash" is a price, so this precedes the rules that look several words ahead.
   { role: "price", after: /^ (after|with|at|on|and|plus|when|shipped|free)\b/ },
+  // "$50 holiday savings"
   { role: "discount", after: /^( [a-z-]+){0,2} (savings?|discount|rebate)\b/ },
+  // "$40 cinema gift card", "gift card ($40)", "$10 store credit"
   { role: "faceValue", after: /^( [a-z&][\w'’.&-]*){0,5} e?-?(gift ?cards?|gcs?|vouchers?)\b/ },
   { role: "faceValue", before: /\bgift cards? \($/ },
   { role: "faceValue", after: /^( [a-z][\w'’.]*){0,2} (credits?|cash|cashback|rewards?|bonus)\b/ },
