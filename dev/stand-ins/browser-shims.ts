@@ -1,5 +1,7 @@
 import { TextInput } from "react-native";
 
+const MAX_PRESS_DISTANCE = 24;
+
 const NATIVE_LIKE_CSS = `
   /* A covered screen keeps its layout on a phone. With display: none, FlashList would measure
      every row as 0 high and render them all. */
@@ -22,6 +24,19 @@ export function installBrowserShims(): void {
   document.addEventListener("mousedown", (event) => {
     if ((event.target as Element).closest("button")) event.preventDefault();
   });
+
+  // On a phone, a swipe cancels the press; a mouse drag would still end in a click.
+  let pressX = 0;
+  document.addEventListener("pointerdown", (event) => (pressX = event.clientX), true);
+  document.addEventListener(
+    "click",
+    (event) => {
+      const isPointerClick = event.detail > 0;
+      if (isPointerClick && Math.abs(event.clientX - pressX) > MAX_PRESS_DISTANCE)
+        event.stopPropagation();
+    },
+    true,
+  );
 
   // An unlayered !important rule would lose to Tailwind's reset, which is in the "base" layer.
   const style = document.createElement("style");
