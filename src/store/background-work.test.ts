@@ -1,6 +1,6 @@
 import type { ConnectionType } from "@/models/dependencies";
 import { buildSource } from "@test/builders";
-import { createTestStores, flushPromises, getTitles } from "@test/store-harness";
+import { createTestStores, flushPromises, getGroup, getTitles } from "@test/store-harness";
 
 import { startBackgroundWork } from "./background-work";
 
@@ -58,6 +58,17 @@ it("sends a search that was typed offline on reconnecting", async () => {
   await lists.featured.search.submitSearch("tv");
   await changeConnection("unmetered");
   expect(feedClient.requestedKeys).toContain("featured?tv");
+});
+
+it("keeps a later duplicate read after the read member is removed", async () => {
+  const { lists, states, refresh, cache, feedClient } = await launchApp("unmetered");
+  await states.markRead([getGroup(lists.search, "kettle")]);
+  feedClient.setItems("featured", []);
+  feedClient.setItems("pool", ["kettle"]);
+  await refresh.refreshList("inSearch");
+  await cache.clearCache();
+  await refresh.refillLists();
+  expect(states.getDisplayState(getGroup(lists.search, "kettle"))).toBe("read");
 });
 
 it("prefetches the pool's images newest first", async () => {

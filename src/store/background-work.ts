@@ -1,6 +1,8 @@
 import noop from "lodash/noop";
 import { comparer, reaction } from "mobx";
 
+import type { Deal } from "@/models/deal";
+
 import type { AppStores } from "./app-stores";
 
 const CLOCK_INTERVAL_MS = 30_000;
@@ -24,6 +26,15 @@ function repeatActiveSearches({ lists }: AppStores): void {
   for (const { search } of [lists.featured, lists.search]) {
     if (search.session) void search.submitSearch();
   }
+}
+
+/** Without its own state, a later duplicate would turn unread when the read member is evicted. */
+async function markDuplicatesRead({ deals, states }: AppStores): Promise<void> {
+  const isRead = ({ id }: Deal): boolean => states.statesById.get(id)?.read ?? false;
+  const partlyReadGroups = [...new Set(deals.membersByDealId.values())]
+    .filter((members) => members.some(isRead) && !members.every(isRead))
+    .map((members) => ({ members }));
+  if (partlyReadGroups.length > 0) await states.markRead(partlyReadGroups);
 }
 
 /** Starts everything that runs without a user action, and returns a function that stops it. */
@@ -52,6 +63,11 @@ export function startBackgroundWork(stores: AppStores): () => void {
       (isOffline) => {
         if (!isOffline) repeatActiveSearches(stores);
       },
+    ),
+    // A failed write is repeated at the next change.
+    reaction(
+      () => deals.membersByDealId,
+      () => void markDuplicatesRead(stores).catch(noop),
     ),
     imagePrefetcher.observeDeals(() =>
       canPrefetch() ? deals.getNewestDeals(sources.enabledIds.inSearch) : [],

@@ -35,7 +35,10 @@ export class DealStateStore {
   }
 
   /** Marks every member of `groups` read. `openedAt` is null when they were not opened. */
-  async markRead(groups: DealGroup[], openedAt: number | null = null): Promise<void> {
+  async markRead(
+    groups: Pick<DealGroup, "members">[],
+    openedAt: number | null = null,
+  ): Promise<void> {
     const dealIds = groups.flatMap(({ members }) => members.map(({ id }) => id));
     this.applyChanges(
       await this.database.runTask((connection) => markDealsRead(connection, dealIds, openedAt)),
