@@ -10,6 +10,8 @@ import { useWindowDimensions, View } from "react-native";
 
 import { useHardwareBack } from "@/lib/use-hardware-back";
 
+import { useModalPresence } from "./modal-presence";
+
 const MAX_SHEET_WIDTH = 560;
 
 export type SheetRef = RefObject<BottomSheetModal | null>;
@@ -26,8 +28,9 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
-/** Keeps VoiceOver inside the sheet. */
+/** Mounted only while the sheet is open. Keeps screen readers inside it. */
 function ModalContainer({ children }: { children?: ReactNode }): ReactNode {
+  useModalPresence(true);
   return (
     <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
       {children}

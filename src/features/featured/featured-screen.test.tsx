@@ -145,6 +145,10 @@ describe("filters", () => {
     await pressButton("Filters");
   });
 
+  it("hides the list from screen readers while the sheet is open", () => {
+    expect(getRowTitles()).toEqual([]);
+  });
+
   it("counts the deals under the max price", async () => {
     await typeText("No limit", "50");
     expect(screen.getByText("Show 1 deal")).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ActionButton } from "@/components/action-button";
+import { useModalPresence } from "@/components/modal-presence";
 
 interface ClearCacheDialogProps {
   isOpen: boolean;
@@ -15,6 +16,7 @@ export function ClearCacheDialog({
   onCancel,
   onConfirm,
 }: ClearCacheDialogProps): ReactNode {
+  useModalPresence(isOpen);
   return (
     <Dialog isOpen={isOpen} onOpenChange={onCancel}>
       <Dialog.Portal unstable_accessibilityContainerViewIsModal>

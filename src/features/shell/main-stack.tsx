@@ -7,6 +7,7 @@ import { PortalHost } from "heroui-native/portal";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { useUniwind } from "uniwind";
 
+import { ModalBackground, ModalPresenceProvider } from "@/components/modal-presence";
 import { ToastHost } from "@/components/toast-host";
 import { COLOR_SCHEMES_BY_THEME } from "@/models/settings";
 
@@ -28,10 +29,14 @@ export function MainStack(): ReactNode {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? "light" : "dark"} />
-      <BottomSheetModalProvider>
-        <Stack screenOptions={{ headerShown: false }} />
-      </BottomSheetModalProvider>
-      <PortalHost />
+      <ModalPresenceProvider>
+        <BottomSheetModalProvider>
+          <ModalBackground>
+            <Stack screenOptions={{ headerShown: false }} />
+          </ModalBackground>
+        </BottomSheetModalProvider>
+        <PortalHost />
+      </ModalPresenceProvider>
       <ToastHost />
     </ThemeProvider>
   );
