@@ -11,7 +11,7 @@ const NATIVE_LIKE_CSS = `
   }
   /* A phone's window cannot scroll to the toast that waits below it. */
   #root { overflow: clip; }
-  input { outline: none; }
+  input, [aria-modal] button { outline: none; }
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
 `;
 

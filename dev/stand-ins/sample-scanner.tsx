@@ -74,14 +74,14 @@ function SampleViewfinder({ isTorchOn, onScan, onUnavailable }: ViewfinderProps)
 
   return (
     <View style={{ flex: 1 }}>
-      <Svg width="100%" height="100%" viewBox="0 0 366 244" preserveAspectRatio="xMidYMid slice">
+      <Svg width="100%" height="100%" viewBox="-183 0 732 244" preserveAspectRatio="xMidYMid slice">
         <Defs>
-          <RadialGradient id="lighting" r="75%">
+          <RadialGradient id="lighting" r="55%">
             <Stop offset={0} stopColor={isTorchOn ? "#b5a68c" : "#6b6152"} />
             <Stop offset={1} stopColor="#1d1a16" />
           </RadialGradient>
         </Defs>
-        <Rect width={366} height={244} fill="url(#lighting)" />
+        <Rect x={-183} width={732} height={244} fill="url(#lighting)" />
         <G transform="translate(183 113) rotate(-3)">{isQrCode ? <QrLabel /> : <BarcodeLabel />}</G>
       </Svg>
       <View style={{ position: "absolute", top: 8, left: 8, flexDirection: "row", gap: 4 }}>

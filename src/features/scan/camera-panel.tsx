@@ -1,6 +1,6 @@
 import { useFocusEffect, useIsFocused } from "expo-router";
 import { useCallback, useState, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Icon } from "@/components/icon";
@@ -12,6 +12,10 @@ import { useAppDependencies } from "@/store/app-context";
 
 import { useCameraAccess } from "./use-camera-access";
 
+/** Leaves room for a result below the viewfinder, also on a small phone. */
+const WINDOW_HEIGHT_FRACTION = 0.3;
+const MIN_VIEWFINDER_HEIGHT = 170;
+
 interface CameraPanelProps {
   onScan: (code: ScannedCode) => void;
 }
@@ -21,13 +25,17 @@ function FramedViewfinder({
   onUnavailable,
 }: CameraPanelProps & { onUnavailable: () => void }): ReactNode {
   const { Viewfinder } = useAppDependencies().scanner;
+  const height = Math.max(
+    useWindowDimensions().height * WINDOW_HEIGHT_FRACTION,
+    MIN_VIEWFINDER_HEIGHT,
+  );
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [isTorchOn, setIsTorchOn] = useState(false);
   useFocusEffect(useCallback(() => () => setIsTorchOn(false), []));
 
   return (
-    <View className="h-61 md:h-80 overflow-hidden rounded-xl bg-black">
+    <View className="overflow-hidden rounded-xl bg-black" style={{ height }}>
       <Viewfinder
         isActive={isFocused && isForeground}
         isTorchOn={isTorchOn}

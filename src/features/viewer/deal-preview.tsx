@@ -42,7 +42,8 @@ export const DealPreview = observer(function DealPreview({
       <ProductImage
         uri={savedImages.getImageUri(deal)}
         fallback={<View />}
-        className="h-56 rounded-xl p-3 light:bg-surface"
+        // The smaller image keeps "Preview not available" in view on a small phone.
+        className={`rounded-xl p-3 light:bg-surface ${deal.supportsPreview ? "h-56" : "h-32"}`}
       />
 
       <View className="gap-2.5 px-1">
